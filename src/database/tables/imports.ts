@@ -1,0 +1,3 @@
+export interface ImportTables {
+  import_fingerprint: { fingerprint: string };
+}

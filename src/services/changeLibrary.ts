@@ -1,0 +1,13 @@
+import type { Database } from '../database/schema';
+import type { ChangeEvent, ServiceContext } from './context';
+
+/** Runs one user action on the library as one transaction, then announces it with `event`. */
+export async function changeLibrary<Result>(
+  context: ServiceContext,
+  operation: (transaction: Database) => Promise<Result>,
+  event: ChangeEvent = { topic: 'library' },
+): Promise<Result> {
+  const result = await context.database.transaction().execute(operation);
+  context.events.emit(event);
+  return result;
+}
