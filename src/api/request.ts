@@ -12,6 +12,8 @@ export interface ServiceConnection {
   address: string;
   key: string;
   networkMonitor: NetworkMonitor;
+  /** Called after a 401, before the request rejects. */
+  onKeyRejected?: () => Promise<void>;
 }
 
 export interface ServiceRequest {
@@ -36,7 +38,7 @@ const MISSING_MODEL_PATTERN =
   /model_not_found|model\b.{0,120}\b(not found|does not exist)/i;
 const RATE_LIMIT_PATTERN = /rate limit/i;
 
-/** Returns the non-empty body of a successful reply. Rejects only with `ServiceError`. */
+/** Returns the non-empty body of a successful reply. A failed request rejects with `ServiceError`. */
 export async function requestBytes(
   connection: ServiceConnection,
   request: ServiceRequest,
@@ -47,6 +49,9 @@ export async function requestBytes(
   const response = await sendRequest(connection, request);
   if (!isSameOrigin(response.finalUrl, connection.address)) {
     throw new ServiceError('redirected');
+  }
+  if (response.status === 401) {
+    await connection.onKeyRejected?.();
   }
   if (response.status < 200 || response.status >= 300) {
     throw new ServiceError(classifyErrorResponse(response));

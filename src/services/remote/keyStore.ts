@@ -10,7 +10,7 @@ const keyEntrySchema = z.object({ origin: z.string(), key: z.string() });
 export class KeystoreError extends UserFacingError {
   constructor() {
     super(
-      "This phone's secure storage isn't available. Nothing was changed. Unlock the phone and try again.",
+      "Couldn't open this phone's secure storage. Try again, or enter the key again in Settings.",
     );
   }
 }
