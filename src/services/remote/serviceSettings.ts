@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { upsertSettingValue } from '../../database/settingRepository';
 import { SERVICE_KINDS, type ServiceKind } from '../../types/remote';
@@ -22,6 +23,9 @@ const serviceSettingsSchema = z.object({
 export type ServiceSettings = z.infer<typeof serviceSettingsSchema>;
 export type KeyStatus = ServiceSettings['keyStatus'];
 export type SavedKeyStatus = Exclude<KeyStatus, 'missing'>;
+
+/** Keeps the reconciliation at start from interleaving with a save, whose key it would delete. */
+const keystoreMutex = new Mutex();
 
 /** These are not preferences, so a library file neither carries nor changes a server address. */
 export const SERVICE_SETTINGS: Record<ServiceKind, Setting<ServiceSettings>> = {
@@ -50,12 +54,17 @@ export async function saveServiceSettings(
     savedSettings,
   ).parse(form);
   const settingKey = SERVICE_SETTINGS[service].key;
-  await context.database.transaction().execute(async transaction => {
-    await upsertSettingValue(transaction, settingKey, { ...fields, keyStatus });
-    if (key !== '') {
-      await writeKey(context.secureStore, service, fields.address, key);
-    }
-  });
+  await keystoreMutex.runExclusive(() =>
+    context.database.transaction().execute(async transaction => {
+      await upsertSettingValue(transaction, settingKey, {
+        ...fields,
+        keyStatus,
+      });
+      if (key !== '') {
+        await writeKey(context.secureStore, service, fields.address, key);
+      }
+    }),
+  );
   context.events.emit({ topic: 'setting', key: settingKey });
 }
 
@@ -90,7 +99,9 @@ export async function reconcileServiceKeys(
   context: ServiceContext,
 ): Promise<void> {
   await Promise.allSettled(
-    SERVICE_KINDS.map(service => reconcileServiceKey(context, service)),
+    SERVICE_KINDS.map(service =>
+      keystoreMutex.runExclusive(() => reconcileServiceKey(context, service)),
+    ),
   );
 }
 
