@@ -147,3 +147,19 @@ export interface ImportParseOptions {
   /** Aborting rejects the parse with `ImportCancelledError`. */
   signal?: AbortSignal;
 }
+
+export interface ExportHeader {
+  exportedAt: number;
+  extras: LibraryExtras;
+}
+
+/** A file is the header, each batch of quotes in order, and the footer, concatenated. */
+export interface ExportSerializer {
+  /** Without the dot. */
+  fileExtension: string;
+  mimeType: string;
+  serializeHeader(header: ExportHeader): string;
+  /** `startIndex` is the number of quotes in the earlier batches. */
+  serializeQuotes(quotes: readonly ExportedQuote[], startIndex: number): string;
+  serializeFooter(): string;
+}

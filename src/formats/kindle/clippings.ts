@@ -1,0 +1,103 @@
+import { collapseWhitespace } from '../../utils/text';
+import { parseMetadataLine, type ClippingMetadata } from './metadataLine';
+import { parseTitleLine, type KindleBook } from './titleLine';
+
+/** The lookahead covers files that were concatenated without a final line break. */
+const SEPARATOR = /^[ \t]*={10}(?:[ \t]*$|(?=[^=\s]))/m;
+const MAX_TITLE_LINE_COUNT = 4;
+const DETECTION_BLOCK_COUNT = 5;
+
+const TRAILING_BRACKETS = /[<＜]([^<>＜＞\n]{6,200})[>＞]$/;
+const LIMIT_WORD =
+  /l[ií]mi[te]|maxim|erreicht|bereikt|лимит|предел|достиг|上限|限制|制限/i;
+const SENTENCE = /^\p{Lu}[^\s="]*(?: [^\s="]+){3,}$/u;
+const IDENTIFIER = /^[\w./-]+$/;
+
+export interface Clipping {
+  recordNumber: number;
+  book: KindleBook;
+  metadata: ClippingMetadata;
+  /** The body, without a clipping-limit notice. */
+  text: string;
+  hasLimitNotice: boolean;
+}
+
+export function splitClippingBlocks(text: string): string[] {
+  return text.split(SEPARATOR).filter(block => block.trim() !== '');
+}
+
+export function isKindleFile(sample: string): boolean {
+  const hasSeparator = SEPARATOR.test(sample);
+  return splitClippingBlocks(sample)
+    .slice(0, DETECTION_BLOCK_COUNT)
+    .some(block => {
+      const metadata = parseClipping(block, 1, new Map())?.metadata;
+      if (!metadata || hasSeparator) {
+        return Boolean(metadata);
+      }
+      return metadata.location !== null && metadata.createdAt !== null;
+    });
+}
+
+/**
+ * Parses the text between two separators, or returns null if it has no metadata line. `bookCache`
+ * gives all clippings of a book the same `KindleBook` object.
+ */
+export function parseClipping(
+  block: string,
+  recordNumber: number,
+  bookCache: Map<string, KindleBook>,
+): Clipping | null {
+  const lines = block.trim().split('\n');
+  const titleLines: string[] = [];
+  for (let index = 0; index < lines.length; index += 1) {
+    const line = lines[index]?.trim() ?? '';
+    const metadata = parseMetadataLine(line);
+    if (metadata) {
+      const body = lines
+        .slice(index + 1)
+        .join('\n')
+        .trim();
+      const text = removeLimitNotice(body);
+      const book = getBook(titleLines.join(' '), bookCache);
+      return {
+        recordNumber,
+        book,
+        metadata,
+        text,
+        hasLimitNotice: text !== body,
+      };
+    }
+    if (line !== '' && titleLines.push(line) > MAX_TITLE_LINE_COUNT) {
+      break;
+    }
+  }
+  return null;
+}
+
+function getBook(
+  rawTitleLine: string,
+  bookCache: Map<string, KindleBook>,
+): KindleBook {
+  let book = bookCache.get(rawTitleLine);
+  if (!book) {
+    const titleLine = collapseWhitespace(rawTitleLine);
+    book = bookCache.get(titleLine) ?? parseTitleLine(titleLine);
+    bookCache.set(titleLine, book).set(rawTitleLine, book);
+  }
+  return book;
+}
+
+/** Removes `<You have reached the clipping limit…>`, but not markup such as `<limits.h>`. */
+function removeLimitNotice(body: string): string {
+  const isBracketed = body.endsWith('>') || body.endsWith('＞');
+  const match = isBracketed ? TRAILING_BRACKETS.exec(body) : null;
+  if (!match) {
+    return body;
+  }
+  const content = match[1]?.trim() ?? '';
+  const isNotice =
+    (LIMIT_WORD.test(content) && !IDENTIFIER.test(content)) ||
+    (match.index === 0 && SENTENCE.test(content));
+  return isNotice ? body.slice(0, match.index).trimEnd() : body;
+}

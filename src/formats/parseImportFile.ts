@@ -1,0 +1,116 @@
+import type { ImportParseOptions, ImportParseResult } from '../types/import';
+import { parseBundle } from './bundle';
+import {
+  createMappingRequest,
+  findTableWithHeader,
+  findTableWithoutHeader,
+} from './csv/detectTable';
+import { parseTable } from './csv/parseTable';
+import { decodeText, normalizeText } from './decodeText';
+import { UnknownFormatError } from './importErrors';
+import { assertImportByteCount } from './importLimits';
+import { isKindleFile } from './kindle/clippings';
+import { parseKindle } from './kindle/parseKindle';
+import { isLibraryFile, parseLibraryFile } from './libraryFile';
+import { createParseScheduler, type ParseScheduler } from './parseScheduler';
+import { createListRequest, isCreditedList, parseList } from './text/parseList';
+import {
+  isQuoteUnquoteFile,
+  parseQuoteUnquote,
+} from './text/parseQuoteUnquote';
+
+/** The format is recognized from this many leading characters. */
+const SAMPLE_LENGTH = 16 * 1024;
+const SIGNATURE_LENGTH = 12;
+/** ZIP (xlsx, Numbers, docx, EPUB), xls and doc, PDF, PNG, JPEG, GIF, WebP and HEIC, as Latin-1. */
+const BINARY_SIGNATURE =
+  // eslint-disable-next-line no-control-regex -- Signatures contain control bytes.
+  /^(?:PK\x03\x04|\xD0\xCF\x11\xE0|%PDF-|\x89PNG|\xFF\xD8\xFF|GIF8[79]a|RIFF.{4}WEBP|\x00{3}.ftyp)/s;
+/** `[1] First quote` and `[Author] Title` do not start like JSON. */
+const JSON_START = /^\s*(?:\{|\[\s*(?:[[{"\]]|$|[\d\s,.-]+(?:,|\]\s*$)))/;
+const MARKUP_START = /^\s*<(?:!doctype|\?xml|html|svg)/i;
+
+/**
+ * Recognizes the format of a file from its content and parses it. Rejects with an
+ * `ImportRefusedError` if the file cannot be imported.
+ */
+export async function parseImportFile(
+  bytes: Uint8Array,
+  options: ImportParseOptions = {},
+): Promise<ImportParseResult> {
+  assertImportByteCount(bytes.length);
+  const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
+  if (BINARY_SIGNATURE.test(signature)) {
+    throw new UnknownFormatError();
+  }
+  return parseImportText(decodeText(bytes), options);
+}
+
+/** The same as `parseImportFile`, for a file that is already decoded. */
+export async function parseImportText(
+  text: string,
+  options: ImportParseOptions = {},
+): Promise<ImportParseResult> {
+  const scheduler = createParseScheduler(options);
+  const sample = normalizeText(text.trimStart().slice(0, SAMPLE_LENGTH));
+  if (sample.trim() === '' || MARKUP_START.test(sample)) {
+    throw new UnknownFormatError();
+  }
+  const result =
+    JSON_START.test(sample) && !isKindleFile(sample)
+      ? await parseJsonFile(text, scheduler)
+      : await parseTextFile(normalizeText(text), options, scheduler);
+  await scheduler.runCheckpoint(1);
+  options.onProgress?.(1);
+  return result;
+}
+
+async function parseJsonFile(
+  text: string,
+  scheduler: ParseScheduler,
+): Promise<ImportParseResult> {
+  let json: unknown;
+  try {
+    json = JSON.parse(text.trim());
+  } catch {
+    throw new UnknownFormatError();
+  }
+  return isLibraryFile(json)
+    ? parseLibraryFile(json, scheduler)
+    : parseBundle(json);
+}
+
+/** Tries the formats in order of how distinctive they are. */
+async function parseTextFile(
+  text: string,
+  { columnMapping, readsAsList }: ImportParseOptions,
+  scheduler: ParseScheduler,
+): Promise<ImportParseResult> {
+  if (readsAsList) {
+    return parseList(text, scheduler);
+  }
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const tableWithHeader = findTableWithHeader(sample);
+  if (tableWithHeader && tableWithHeader.firstRow.cells.length > 1) {
+    return parseTable(text, tableWithHeader, scheduler, columnMapping);
+  }
+  if (isKindleFile(sample)) {
+    return parseKindle(text, scheduler);
+  }
+  if (isQuoteUnquoteFile(sample)) {
+    return parseQuoteUnquote(text, scheduler);
+  }
+  const table = findTableWithoutHeader(sample);
+  if (table && columnMapping) {
+    return parseTable(text, table, scheduler, columnMapping);
+  }
+  if (await isCreditedList(sample, scheduler)) {
+    return parseList(text, scheduler);
+  }
+  if (table) {
+    return createMappingRequest(sample, table);
+  }
+  return tableWithHeader
+    ? parseTable(text, tableWithHeader, scheduler)
+    : createListRequest(text, scheduler);
+}

@@ -1,0 +1,89 @@
+import type { ListConfirmationRequest, ParsedImport } from '../../types/import';
+import { splitAttribution, type Attribution } from '../attribution';
+import { UNKNOWN_FORMAT_MESSAGE } from '../importErrors';
+import { assertImportRecordCount } from '../importLimits';
+import type { ParseScheduler } from '../parseScheduler';
+import { createRecordCollector, SKIP_REASONS } from '../recordCollector';
+import { splitListEntries } from './listEntries';
+import { removeEnclosingMarks } from './quotationMarks';
+
+const SAMPLE_ENTRY_COUNT = 5;
+const DETECTION_ENTRY_COUNT = 200;
+const MIN_CERTAIN_CREDIT_SHARE = 0.25;
+const MIN_LIKELY_CREDIT_SHARE = 0.5;
+const MARKDOWN_HEADING = /^#{1,6} [^\n]*$/;
+const TITLE_LINE = /^[^\n]{0,59}[^\s.!?…。！？"”»]$/;
+
+/** Reports whether enough entries have a credit for the text to be a list of quotes. */
+export async function isCreditedList(
+  sample: string,
+  scheduler: ParseScheduler,
+): Promise<boolean> {
+  const entries = await splitListEntries(sample, scheduler, [0, 0]);
+  return (
+    hasMostlyCredits(entries) ||
+    measureCreditShare(entries, false) >= MIN_CERTAIN_CREDIT_SHARE
+  );
+}
+
+export async function createListRequest(
+  text: string,
+  scheduler: ParseScheduler,
+): Promise<ListConfirmationRequest> {
+  const entries = await splitListEntries(text, scheduler, [0, 1]);
+  assertImportRecordCount(entries.length);
+  return {
+    status: 'needsListConfirmation',
+    entryCount: entries.length,
+    sampleEntries: entries.slice(0, SAMPLE_ENTRY_COUNT),
+    refusalMessage: UNKNOWN_FORMAT_MESSAGE,
+  };
+}
+
+export async function parseList(
+  text: string,
+  scheduler: ParseScheduler,
+): Promise<ParsedImport> {
+  const entries = await splitListEntries(text, scheduler, [0, 0.4]);
+  assertImportRecordCount(entries.length);
+  const isCreditExpected = hasMostlyCredits(entries);
+
+  const collector = createRecordCollector('list');
+  await scheduler.visitItems(entries, [0.4, 1], (entry, index) => {
+    const attribution = splitAttribution(entry, { isCreditExpected });
+    const isTitle = index === 0 && isCreditExpected && TITLE_LINE.test(entry);
+    if (attribution) {
+      collector.addRecord(index + 1, attribution);
+    } else if (isTitle || MARKDOWN_HEADING.test(entry)) {
+      collector.skipRecord(index + 1, SKIP_REASONS.header, { text: entry });
+    } else {
+      collector.addRecord(index + 1, {
+        text: removeEnclosingMarks(entry) ?? entry,
+      });
+    }
+  });
+  return collector.buildResult();
+}
+
+function hasMostlyCredits(entries: readonly string[]): boolean {
+  return (
+    entries.length > 1 &&
+    measureCreditShare(entries, true) >= MIN_LIKELY_CREDIT_SHARE
+  );
+}
+
+function measureCreditShare(
+  entries: readonly string[],
+  isCreditExpected: boolean,
+): number {
+  const attributions = entries
+    .slice(0, DETECTION_ENTRY_COUNT)
+    .map(entry => splitAttribution(entry, { isCreditExpected }));
+  return (
+    attributions.filter(hasCredit).length / Math.max(attributions.length, 1)
+  );
+}
+
+function hasCredit(attribution: Attribution | null): boolean {
+  return Boolean(attribution?.author ?? attribution?.source?.title);
+}
