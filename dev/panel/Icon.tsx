@@ -1,0 +1,16 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import type { ReactElement } from 'react';
+
+export type IconName = keyof typeof glyphMap;
+
+interface IconProps {
+  name: IconName;
+}
+
+export function Icon({ name }: IconProps): ReactElement {
+  return (
+    <span className="icon" aria-hidden>
+      {String.fromCodePoint(glyphMap[name])}
+    </span>
+  );
+}
