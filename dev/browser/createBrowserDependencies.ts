@@ -11,6 +11,7 @@ import {
   createFakeHaptics,
   createFakeKeepAwake,
   createFakeNetworkMonitor,
+  createFakeSystemAppearance,
   type FakeAppLifecycle,
   type FakeHaptics,
   type FakeKeepAwake,
@@ -88,6 +89,7 @@ export function createBrowserDependencies(
     // BottomSheetTextInput throws on blur in react-native-web.
     SheetTextInput: TextInput,
     sqlDriver: createBrowserSqlDriver(),
+    systemAppearance: createFakeSystemAppearance(),
     viewCapture: createBrowserViewCapture(fileStore),
     widgetStore: createBrowserWidgetStore(),
   };

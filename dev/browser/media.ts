@@ -8,6 +8,8 @@ import type {
 import type { FileStore } from '../../src/platform/storage';
 import { downloadFile, pickFile } from './transfer';
 
+const MAX_HTML2CANVAS_SCALE = 10;
+
 export function createBrowserPhotoPicker(): PhotoPicker {
   return {
     async pickPhoto() {
@@ -43,7 +45,10 @@ export function createBrowserViewCapture(fileStore: FileStore): ViewCapture {
       // In react-native-web, the ref of a View is its DOM element.
       const element = view as unknown as HTMLElement;
       const rendering = await html2canvas(element, {
-        scale: size.width / element.getBoundingClientRect().width,
+        scale: Math.min(
+          MAX_HTML2CANVAS_SCALE,
+          size.width / element.getBoundingClientRect().width,
+        ),
         logging: false,
         useCORS: true,
       });

@@ -1,12 +1,10 @@
-import { AccessibilityInfo, Appearance, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 /** Completes the React Native APIs that react-native-web omits or answers unlike a phone. */
 export function installPhoneApis(): void {
   // react-native-web always reports a screen reader.
   AccessibilityInfo.isScreenReaderEnabled = async () => false;
-  // These act on parts of a phone that a browser lacks: the screen reader's cursor, the system's
-  // own views, and the back button.
+  // These act on parts of a phone that a browser lacks: the screen reader's cursor and the back button.
   AccessibilityInfo.sendAccessibilityEvent = () => {};
-  Appearance.setColorScheme = () => {};
   BackHandler.addEventListener = () => ({ remove() {} });
 }

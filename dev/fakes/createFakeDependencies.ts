@@ -38,11 +38,13 @@ import {
   createFakeKeepAwake,
   createFakeLinkService,
   createFakeNetworkMonitor,
+  createFakeSystemAppearance,
   type FakeAppLifecycle,
   type FakeHaptics,
   type FakeKeepAwake,
   type FakeLinkService,
   type FakeNetworkMonitor,
+  type FakeSystemAppearance,
 } from './system';
 import {
   createFakeClipboard,
@@ -72,6 +74,7 @@ export interface FakeDependencies extends AppDependencies {
   secureStore: FakeSecureStore;
   shareService: FakeShareService;
   sqlDriver: NodeSqlDriver;
+  systemAppearance: FakeSystemAppearance;
   viewCapture: FakeViewCapture;
   widgetStore: FakeWidgetStore;
 }
@@ -118,6 +121,7 @@ export function createFakeDependencies({
     shareService: createFakeShareService(fileStore),
     SheetTextInput,
     sqlDriver: createNodeSqlDriver(databasePath),
+    systemAppearance: createFakeSystemAppearance(),
     viewCapture: createFakeViewCapture(fileStore),
     widgetStore: createFakeWidgetStore(),
   };

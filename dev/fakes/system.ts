@@ -5,7 +5,9 @@ import type {
   KeepAwake,
   LinkService,
   NetworkMonitor,
+  SystemAppearance,
 } from '../../src/platform/system';
+import type { ThemePreference } from '../../src/types/theme';
 import { createListeners } from './listeners';
 
 export interface FakeNetworkMonitor extends NetworkMonitor {
@@ -88,4 +90,18 @@ export function createFakeKeepAwake(): FakeKeepAwake {
     },
   };
   return keepAwake;
+}
+
+export interface FakeSystemAppearance extends SystemAppearance {
+  theme: ThemePreference;
+}
+
+export function createFakeSystemAppearance(): FakeSystemAppearance {
+  const appearance: FakeSystemAppearance = {
+    theme: 'system',
+    setTheme(preference) {
+      appearance.theme = preference;
+    },
+  };
+  return appearance;
 }

@@ -3,7 +3,7 @@ import type { InlineConfig } from 'vite';
 import {
   createAppWorkletsPlugin,
   createPackageWorkletsPlugin,
-} from './workletsPlugin.mjs';
+} from './workletsPlugin';
 
 const DEV_DIRECTORY = path.resolve(__dirname, '..');
 const PROJECT_DIRECTORY = path.dirname(DEV_DIRECTORY);
