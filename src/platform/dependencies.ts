@@ -18,6 +18,7 @@ import type {
   NetworkMonitor,
   OrientationController,
   RandomSource,
+  SystemAppearance,
 } from './system';
 import type {
   Clipboard,
@@ -51,6 +52,7 @@ export interface AppDependencies {
   /** The text field for use inside a bottom sheet, which moves the sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps>;
   sqlDriver: SqlDriver;
+  systemAppearance: SystemAppearance;
   viewCapture: ViewCapture;
   widgetStore: WidgetStore;
 }

@@ -1,3 +1,5 @@
+import type { ThemePreference } from '../types/theme';
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -56,4 +58,9 @@ export interface Haptics {
 
 export interface KeepAwake {
   setEnabled(isEnabled: boolean): void;
+}
+
+export interface SystemAppearance {
+  /** Applies the app's theme to what the system draws: keyboard, share sheet, navigation bar. */
+  setTheme(preference: ThemePreference): void;
 }

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { UserFacingError } from '../../utils/errors';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({
+  title = 'Couldn’t load this',
+  error,
+  onRetry,
+}: ErrorStateProps): ReactElement {
+  const message =
+    error instanceof UserFacingError
+      ? error.message
+      : 'Nothing was changed or removed. Please try again.';
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={title}
+      message={message}
+    >
+      <Button label="Retry" icon="refresh" onPress={onRetry} />
+    </EmptyState>
+  );
+}

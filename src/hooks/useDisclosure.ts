@@ -1,0 +1,17 @@
+import { useMemo, useState } from 'react';
+
+export interface Disclosure {
+  isOpen: boolean;
+  open: () => void;
+  close: () => void;
+}
+
+/** The open state of a sheet or menu. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  const actions = useMemo(
+    () => ({ open: () => setIsOpen(true), close: () => setIsOpen(false) }),
+    [],
+  );
+  return { isOpen, ...actions };
+}

@@ -1,0 +1,7 @@
+import type { ServiceContext } from './context';
+import { purgeDeletedQuotes } from './deleteQuotes';
+
+/** Runs the maintenance of a launch. A task that fails runs again at the next launch. */
+export async function runStartupTasks(context: ServiceContext): Promise<void> {
+  await Promise.allSettled([purgeDeletedQuotes(context)]);
+}
