@@ -3,6 +3,7 @@ import type { PreviewControls } from '../../dev/controls';
 import type { Orientation } from '../../src/platform/system';
 import { orientSize, SCREEN_SIZES } from './screenSizes';
 
+const LAUNCH_TIMEOUT_MS = 60_000;
 const IDLE_DURATION_MS = 250;
 const IDLE_TIMEOUT_MS = 3000;
 
@@ -96,6 +97,23 @@ function waitUntilIdle(page: Page): Promise<void> {
   );
 }
 
+/** Resolves once the database is open. An uncaught error rejects at once, without the timeout. */
+function launchApp(page: Page, url: string): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    page.once('pageerror', reject);
+    page
+      .goto(url)
+      .then(() =>
+        page.waitForFunction(
+          () => window.preview?.getContext().then(() => true),
+          null,
+          { timeout: LAUNCH_TIMEOUT_MS },
+        ),
+      )
+      .then(resolve, reject);
+  });
+}
+
 export async function createPreviewApp(page: Page): Promise<PreviewApp> {
   await followInterfaceOrientation(page);
   const controls = createRemoteControls(page);
@@ -106,12 +124,7 @@ export async function createPreviewApp(page: Page): Promise<PreviewApp> {
         view: 'device',
         ...(link && { link }),
       });
-      await page.goto(`/?${query}`);
-      await page.waitForFunction(
-        () => window.preview?.getContext().then(() => true),
-        null,
-        { timeout: 60_000 },
-      );
+      await launchApp(page, `/?${query}`);
       return library === 'sample' ? controls.loadSampleLibrary() : [];
     },
     waitUntilIdle: () => waitUntilIdle(page),
