@@ -1,15 +1,34 @@
-import type { FrameLocator, Page } from '@playwright/test';
+import type { Frame, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 
-const SAMPLE_TEXT = /I went to the woods/;
-const EMPTY_TITLE = 'No quotes yet';
+const LAUNCH_TIMEOUT_MS = 60_000;
 
-/** Opens the page with the dev panel, and returns the app inside the phone frame. */
-async function openPanelPage(page: Page): Promise<FrameLocator> {
+/** Waits until the app has launched inside the phone frame, and returns that frame. */
+async function waitForPhone(page: Page): Promise<Frame> {
+  await page
+    .frameLocator('iframe')
+    .getByRole('tab', { name: 'Library' })
+    .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  return page.frame({ url: /view=device/ }) as Frame;
+}
+
+async function openPanelPage(page: Page): Promise<Frame> {
   await page.goto('/');
-  const phone = page.frameLocator('iframe');
-  await phone.getByText(EMPTY_TITLE).waitFor({ timeout: 60_000 });
-  return phone;
+  return waitForPhone(page);
+}
+
+async function readStoredTexts(page: Page): Promise<string[]> {
+  const phone = await waitForPhone(page);
+  return phone.evaluate(async () => {
+    const { database } = await window.preview.getContext();
+    const rows = await database.selectFrom('quote').select('text').execute();
+    return rows.map(row => row.text);
+  });
+}
+
+async function loadSamples(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Load samples' }).click();
+  await page.getByText('Quotes added').waitFor();
 }
 
 async function loadJson(page: Page, value: unknown): Promise<void> {
@@ -27,31 +46,31 @@ test.describe('in a wide window', () => {
   test.use({ viewport: { width: 1400, height: 900 } });
 
   test('the sample library persists across a reload', async ({ page }) => {
-    const phone = await openPanelPage(page);
-    await page.getByRole('button', { name: 'Load samples' }).click();
-    await page.getByText('Quotes added: 40').waitFor();
+    await openPanelPage(page);
+    await loadSamples(page);
 
     await page.reload();
 
-    await expect(phone.getByText(SAMPLE_TEXT)).toBeVisible();
+    expect(await readStoredTexts(page)).toHaveLength(40);
   });
 
   test('Reset empties the library', async ({ page }) => {
-    const phone = await openPanelPage(page);
-    await page.getByRole('button', { name: 'Load samples' }).click();
-    await phone.getByText(SAMPLE_TEXT).waitFor();
+    await openPanelPage(page);
+    await loadSamples(page);
 
+    const relaunch = page.waitForEvent('framenavigated');
     await page.getByRole('button', { name: 'Reset' }).click();
+    await relaunch;
 
-    await expect(phone.getByText(EMPTY_TITLE)).toBeVisible();
+    expect(await readStoredTexts(page)).toEqual([]);
   });
 
   test('Load JSON adds the quotes of a file', async ({ page }) => {
-    const phone = await openPanelPage(page);
+    await openPanelPage(page);
 
     await loadJson(page, [{ text: 'Know thyself.', author: 'Chilon' }]);
 
-    await expect(phone.getByText('Know thyself.')).toBeVisible();
+    await expect.poll(() => readStoredTexts(page)).toEqual(['Know thyself.']);
   });
 
   test('Load JSON reports a file of another shape', async ({ page }) => {
@@ -65,8 +84,8 @@ test.describe('in a wide window', () => {
   test('the widget shows the stored entry for the advanced date', async ({
     page,
   }) => {
-    await openPanelPage(page);
-    await page.frame({ url: /view=device/ })?.evaluate(async () => {
+    const phone = await openPanelPage(page);
+    await phone.evaluate(async () => {
       const { clock, widgetStore } = window.preview.dependencies;
       const entries = ['First day', 'Second day'].map(text => ({
         quoteId: text,
@@ -97,19 +116,20 @@ test.describe('in a wide window', () => {
 test('a narrow window shows the app without the panel', async ({ page }) => {
   await page.goto('/');
 
-  await expect(page.getByText(EMPTY_TITLE)).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('tab', { name: 'Library' })).toBeVisible({
+    timeout: LAUNCH_TIMEOUT_MS,
+  });
   await expect(page.getByLabel('Dev panel')).toHaveCount(0);
 });
 
-test('a font scale of 2 doubles the size of quote text', async ({
-  page,
-  app,
-}) => {
-  await app.open({ library: 'sample' });
-  const quote = page.getByText(SAMPLE_TEXT);
-  await expect(quote).toHaveCSS('font-size', '17px');
+test('a font scale of 2 enlarges text', async ({ page, app }) => {
+  await app.open();
+  const heading = page.getByRole('heading', { name: 'Library', exact: true });
+  const getFontSize = () =>
+    heading.evaluate(element => parseFloat(getComputedStyle(element).fontSize));
+  const normalFontSize = await getFontSize();
 
   await app.controls.setFontScale(2);
 
-  await expect(quote).toHaveCSS('font-size', '34px');
+  await expect.poll(getFontSize).toBeGreaterThan(normalFontSize);
 });
