@@ -3,6 +3,7 @@ import { TextEncodingError } from './importErrors';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const NUL_SEARCH_LENGTH = 100;
+const ALTERNATING_NULS = /\0[^\0]\0/;
 // eslint-disable-next-line no-control-regex -- NUL padding and the DOS end-of-file mark.
 const NON_CONTENT_CHARACTERS = /[\uFEFF\x00\x1A]/g;
 
@@ -15,7 +16,7 @@ export function decodeText(bytes: Uint8Array): string {
     throw new TextEncodingError();
   }
   // ASCII text in UTF-16 without a byte order mark is valid UTF-8 in which every other byte is NUL.
-  if (text.slice(0, NUL_SEARCH_LENGTH).includes('\0')) {
+  if (ALTERNATING_NULS.test(text.slice(0, NUL_SEARCH_LENGTH))) {
     throw new TextEncodingError();
   }
   return text.startsWith(BYTE_ORDER_MARK) ? text.slice(1) : text;

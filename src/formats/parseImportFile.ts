@@ -27,8 +27,8 @@ const BINARY_SIGNATURE =
   // eslint-disable-next-line no-control-regex -- Signatures contain control bytes.
   /^(?:PK\x03\x04|\xD0\xCF\x11\xE0|%PDF-|\x89PNG|\xFF\xD8\xFF|GIF8[79]a|RIFF.{4}WEBP|\x00{3}.ftyp)/s;
 /** `[1] First quote` and `[Author] Title` do not start like JSON. */
-const JSON_START = /^\s*(?:\{|\[\s*(?:[[{"\]]|$|[\d\s,.-]+(?:,|\]\s*$)))/;
-const MARKUP_START = /^\s*<(?:!doctype|\?xml|html|svg)/i;
+const JSON_START = /^(?:\{|\[\s*(?:[[{"\]]|$|-?[\d.]+(?:,|\]\s*$)))/;
+const MARKUP_START = /^<(?:!doctype|\?xml|html|svg)/i;
 
 /**
  * Recognizes the format of a file from its content and parses it. Rejects with an
@@ -91,7 +91,7 @@ async function parseTextFile(
   }
   const sample = text.slice(0, SAMPLE_LENGTH);
   const tableWithHeader = findTableWithHeader(sample);
-  if (tableWithHeader && tableWithHeader.firstRow.cells.length > 1) {
+  if (tableWithHeader && tableWithHeader.knownColumnCount > 1) {
     return parseTable(text, tableWithHeader, scheduler, columnMapping);
   }
   if (isKindleFile(sample)) {
@@ -99,6 +99,9 @@ async function parseTextFile(
   }
   if (isQuoteUnquoteFile(sample)) {
     return parseQuoteUnquote(text, scheduler);
+  }
+  if (tableWithHeader && tableWithHeader.firstRow.cells.length > 1) {
+    return parseTable(text, tableWithHeader, scheduler, columnMapping);
   }
   const table = findTableWithoutHeader(sample);
   if (table && columnMapping) {

@@ -121,7 +121,7 @@ function createQuoteInput(draft: QuoteDraft): QuoteInput {
     externalRef: trimToNull(draft.source.externalRef),
   };
   return {
-    text: draft.text.trim(),
+    text: draft.text.replaceAll('\0', '').trim(),
     author,
     category,
     source: source ?? null,

@@ -28,6 +28,7 @@ const ROW_CONVERTERS = {
   spreadsheet: convertSpreadsheetRow,
 };
 const READ_PROGRESS_SHARE = 0.3;
+const SPACED_QUOTED_CELL = /^ +"([^"]*)" *$/;
 
 /** Parses the rows of `table`, by its header or by the user's `mapping`. */
 export async function parseTable(
@@ -104,7 +105,7 @@ async function readDataRows(
   hasHeaderRow: boolean,
   scheduler: ParseScheduler,
 ): Promise<CsvRow[]> {
-  const firstRowNumber = firstRow.rowNumber + (hasHeaderRow ? 1 : 0);
+  const firstRowNumber = hasHeaderRow ? firstRow.rowNumber + 1 : 1;
   const isSingleColumn = firstRow.cells.length === 1;
   const rows: CsvRow[] = [];
   for (const batch of readRowBatches(text, delimiter)) {
@@ -130,6 +131,9 @@ function findLayoutProblem(row: CsvRow, { firstRow }: Table): string | null {
   if (row.isMalformed) {
     return 'A quotation mark in this row is unclosed or out of place.';
   }
+  if (row.rowNumber < firstRow.rowNumber) {
+    return 'It is above the first full row of the table.';
+  }
   const extraCells = row.cells.slice(firstRow.cells.length);
   if (extraCells.some(cell => cell.trim() !== '')) {
     return 'This row has more cells than the first row. A cell that contains a comma needs quotation marks around it.';
@@ -141,7 +145,9 @@ function repeatsHeader({ cells }: CsvRow, headerCells: string[]): boolean {
   return headerCells.every((cell, index) => cell === cells[index]);
 }
 
-function readCell({ cells }: CsvRow, index: number | undefined): string {
-  const cell = index === undefined || index < 0 ? undefined : cells[index];
-  return cell ? unescapeFormula(cell.trim()) : '';
+function readCell({ cells }: CsvRow, index = -1): string {
+  const cell = cells[index] ?? '';
+  // papaparse keeps the quotation marks of a cell that has a space before them.
+  const quotedContent = SPACED_QUOTED_CELL.exec(cell)?.[1];
+  return unescapeFormula((quotedContent ?? cell).trim());
 }

@@ -9,7 +9,8 @@ import { normalizeHeader } from './columns';
 const TRUE_VALUE = /^(?:yes|y|true|1|x|✓|✔|★|wahr|vrai|verdadero)$/i;
 const WEB_URL = /^https?:\/\/\S+$/i;
 const PAGE_NUMBER = /^(?:\d+|[ivxlc]+)(?: ?[-–] ?\d+)?$/i;
-const HEADING_TAG = /^h[1-6]$/i;
+/** Readwise also takes tags from a note, where each starts with a period. */
+const HEADING_TAG = /^\.*h[1-6]$/i;
 const SOURCE_TYPE_BY_NAME = new Map(
   SOURCE_TYPES.map(type => [normalizeHeader(SOURCE_TYPE_LABELS[type]), type]),
 );
@@ -46,7 +47,7 @@ export function convertSpreadsheetRow(row: RowReader): ConvertedRow {
 
 export function convertReadwiseRow(row: RowReader): ConvertedRow {
   const { getField } = row;
-  const tags = splitTags(getField('tags'));
+  const tags = splitTags(getField('tags')).map(tag => tag.replace(/^\./, ''));
   const otherTags = tags.filter(tag => tag.toLowerCase() !== 'favorite');
   const draft: QuoteDraft = {
     text: convertMarkdownToText(getField('text')),
@@ -58,7 +59,7 @@ export function convertReadwiseRow(row: RowReader): ConvertedRow {
   if (tags.some(tag => tag.toLowerCase() === 'discard')) {
     return { draft, skipReason: 'You discarded it in Readwise.' };
   }
-  if (tags.some(tag => HEADING_TAG.test(tag))) {
+  if ([...tags, getField('notes')].some(tag => HEADING_TAG.test(tag))) {
     return { draft, skipReason: SKIP_REASONS.header };
   }
   if (draft.text.trim() === '' && getField('text') !== '') {
@@ -108,7 +109,7 @@ function readSpreadsheetSource(row: RowReader): QuoteDraft['source'] {
   const isTitleUrl = !typeName && !getField('url') && WEB_URL.test(titleCell);
   const title = isTitleUrl ? '' : titleCell;
   const url = isTitleUrl ? titleCell : getField('url');
-  const page = getField('page');
+  const page = getField('page').replace(/^(\d+)\.0$/, '$1');
   const detail = [
     getField('sourceDetail'),
     PAGE_NUMBER.test(page) ? `Page ${page}` : page,

@@ -4,7 +4,7 @@ import { parseTitleLine, type KindleBook } from './titleLine';
 
 /** The lookahead covers files that were concatenated without a final line break. */
 const SEPARATOR = /^[ \t]*={10}(?:[ \t]*$|(?=[^=\s]))/m;
-const MAX_TITLE_LINE_COUNT = 4;
+const MAX_HEADER_LINE_COUNT = 6;
 const DETECTION_BLOCK_COUNT = 5;
 
 const TRAILING_BRACKETS = /[<＜]([^<>＜＞\n]{6,200})[>＞]$/;
@@ -31,17 +31,20 @@ export function isKindleFile(sample: string): boolean {
   return splitClippingBlocks(sample)
     .slice(0, DETECTION_BLOCK_COUNT)
     .some(block => {
-      const metadata = parseClipping(block, 1, new Map())?.metadata;
-      if (!metadata || hasSeparator) {
-        return Boolean(metadata);
+      const clipping = parseClipping(block, 1, new Map());
+      if (!clipping || !hasPosition(clipping.metadata)) {
+        return false;
       }
-      return metadata.location !== null && metadata.createdAt !== null;
+      const hasDate = clipping.metadata.createdAt !== null;
+      return hasSeparator
+        ? hasDate || clipping.text !== ''
+        : hasDate && block.includes('|');
     });
 }
 
 /**
- * Parses the text between two separators, or returns null if it has no metadata line. `bookCache`
- * gives all clippings of a book the same `KindleBook` object.
+ * Parses the text between two separators, or returns null unless it has exactly one metadata line.
+ * `bookCache` gives all clippings of a book the same `KindleBook` object.
  */
 export function parseClipping(
   block: string,
@@ -49,30 +52,41 @@ export function parseClipping(
   bookCache: Map<string, KindleBook>,
 ): Clipping | null {
   const lines = block.trim().split('\n');
-  const titleLines: string[] = [];
-  for (let index = 0; index < lines.length; index += 1) {
-    const line = lines[index]?.trim() ?? '';
-    const metadata = parseMetadataLine(line);
-    if (metadata) {
-      const body = lines
-        .slice(index + 1)
-        .join('\n')
-        .trim();
-      const text = removeLimitNotice(body);
-      const book = getBook(titleLines.join(' '), bookCache);
-      return {
-        recordNumber,
-        book,
-        metadata,
-        text,
-        hasLimitNotice: text !== body,
-      };
+  const headerLineCount = Math.min(lines.length, MAX_HEADER_LINE_COUNT);
+  for (let index = 0; index < headerLineCount; index += 1) {
+    const metadata = parseMetadataLine(lines[index]?.trim() ?? '');
+    // A title can start with a dash too, but no blank line follows it.
+    if (!metadata || (!hasPosition(metadata) && lines[index + 1]?.trim())) {
+      continue;
     }
-    if (line !== '' && titleLines.push(line) > MAX_TITLE_LINE_COUNT) {
-      break;
+    const bodyLines = lines.slice(index + 1);
+    if (bodyLines.some(isCompleteMetadataLine)) {
+      return null;
     }
+    const body = bodyLines.join('\n').trim();
+    const text = removeLimitNotice(body);
+    const book = getBook(lines.slice(0, index).join(' '), bookCache);
+    return {
+      recordNumber,
+      book,
+      metadata,
+      text,
+      hasLimitNotice: text !== body,
+    };
   }
   return null;
+}
+
+function hasPosition({ page, location }: ClippingMetadata): boolean {
+  return page !== null || location !== null;
+}
+
+/** In a body, such a line shows that a separator is missing. */
+function isCompleteMetadataLine(line: string): boolean {
+  const metadata = line.includes('|') ? parseMetadataLine(line) : null;
+  return (
+    metadata !== null && metadata.createdAt !== null && hasPosition(metadata)
+  );
 }
 
 function getBook(

@@ -30,7 +30,7 @@ export interface ClippingMetadata {
 
 /**
  * Parses a line such as `- Your Highlight on page 12 | Location 170-171 | Added on …` in any
- * language. Returns null if `line` is not a metadata line.
+ * language. Returns null if `line` does not start with a dash.
  */
 export function parseMetadataLine(line: string): ClippingMetadata | null {
   if (line.length > MAX_LINE_LENGTH || !LEADING_DASH.test(line)) {
@@ -53,9 +53,6 @@ export function parseMetadataLine(line: string): ClippingMetadata | null {
     LOCATION.exec(description) ??
     // In an unknown wording the last number is the location.
     (hasDateSection && !pageMatch ? LAST_RANGE.exec(description) : null);
-  if (!pageMatch && !locationMatch && !(hasDateSection && createdAt !== null)) {
-    return null;
-  }
   return {
     kind: findKind(description),
     page: pageMatch && (parseRange(pageMatch) ?? pageMatch[1] ?? null),

@@ -4,7 +4,7 @@ import { removeEnclosingMarks } from './quotationMarks';
 const MAX_NAME_WORD_COUNT = 8;
 const MAX_CASELESS_NAME_LENGTH = 30;
 const LOWERCASE_NAME_WORDS = new Set(
-  'of the and & de del della der den des di da do dos du la le van von zu ten ter y e bin ibn al el proverb saying anonymous unknown author attributed to'.split(
+  "of the and & de del della der den des di da do dos du la le van von vos à af av ap ben de' zu ten ter y e bin ibn al el proverb saying anonymous unknown author attributed to".split(
     ' ',
   ),
 );

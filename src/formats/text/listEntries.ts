@@ -1,21 +1,34 @@
-import { LEADING_DASH, splitAttribution } from '../attribution';
+import { splitAttribution } from '../attribution';
 import { assertImportRecordCount } from '../importLimits';
 import type { ParseScheduler, ProgressRange } from '../parseScheduler';
+import { findDashCredit, LEADING_DASH } from './dashCredits';
 import { findReaderCitation } from './readerCitations';
 
 const PERCENT_LINE = /^[ \t]*%%?[ \t]*$/m;
 /** A blank line, or a horizontal rule such as `---` or `* * *`. */
 const BLOCK_SEPARATOR_LINE = /^(?:[-*_=~—] ?){3,200}$|^$/;
 const LIST_MARKER = /^(?:[-*+•] |\d{1,6}[.)] )/;
-const URL_LINE = /^<?https?:\/\/\S+$/;
+const URL_LINE = /^\s*<?https?:\/\/\S+$/;
+const UNCLOSED_QUOTATION = /^(?:“[^”]*|"[^"]*)$/;
 /** An uncredited block with more lines than this is a list, not a poem. */
 const MAX_POEM_LINE_COUNT = 24;
+const MAX_CREDIT_LINE_COUNT = 5;
+/** Stands for any quote, to test whether the lines after it are only a credit. */
+const SAMPLE_PASSAGE = 'Passage.';
+
+/** A `creditedQuote` line has a quote and its credit; a `credit` line has only the credit. */
+type LineKind = 'credit' | 'creditedQuote' | 'text';
+
+interface ListLine {
+  text: string;
+  kind: LineKind;
+}
 
 /** Splits a text list into one string for each quote, credit included. `text` has LF line endings. */
 export async function splitListEntries(
   text: string,
   scheduler: ParseScheduler,
-  range: ProgressRange,
+  [start, end]: ProgressRange,
 ): Promise<string[]> {
   if (PERCENT_LINE.test(text)) {
     return text
@@ -23,106 +36,139 @@ export async function splitListEntries(
       .map(entry => entry.trim())
       .filter(Boolean);
   }
-  const lines = text.split('\n').map(line => line.trimEnd());
-  const blocks = splitBlocks(lines);
-  assertImportRecordCount(blocks.length);
+  const middle = (start + end) / 2;
+  const blocks = await readBlocks(text, scheduler, [start, middle]);
 
-  const creditedLines = new Set<string>();
-  const multiLineBlockLines = blocks.filter(block => block.length > 1).flat();
-  await scheduler.visitItems(multiLineBlockLines, range, line => {
-    if (splitAttribution(removeListMarker(line), { isCreditExpected: true })) {
-      creditedLines.add(line);
+  const entries: string[] = [];
+  let canAppendCredit = false;
+  await scheduler.visitItems(blocks, [middle, end], block => {
+    if (canAppendCredit && isDetachedCredit(block)) {
+      entries.push(`${entries.pop()}\n${joinLines(block)}`);
+      canAppendCredit = false;
+    } else {
+      splitBlock(block, blocks.length === 1).forEach(entry =>
+        entries.push(entry),
+      );
+      canAppendCredit = block.every(line => !LEADING_DASH.test(line.text));
     }
   });
 
-  const entries = blocks.flatMap(block =>
-    splitBlock(block, creditedLines, blocks.length === 1),
-  );
   const markedCount = entries.filter(entry => LIST_MARKER.test(entry)).length;
   const hasMarkers = markedCount > 1 && markedCount >= entries.length / 2;
   return hasMarkers ? entries.map(removeListMarker) : entries;
 }
 
-/** Groups `lines` at blank lines. A credit that follows a blank line stays with its quote. */
-function splitBlocks(lines: readonly string[]): string[][] {
-  const blocks: string[][] = [[]];
-  for (const line of lines) {
-    if (!BLOCK_SEPARATOR_LINE.test(line)) {
-      blocks[blocks.length - 1]?.push(line);
-    } else if (blocks[blocks.length - 1]?.length) {
-      blocks.push([]);
+/** Returns the groups of lines between blank lines. */
+async function readBlocks(
+  text: string,
+  scheduler: ParseScheduler,
+  range: ProgressRange,
+): Promise<ListLine[][]> {
+  const blocks: ListLine[][] = [];
+  let openBlock: ListLine[] = [];
+  await scheduler.visitItems(text.split('\n'), range, rawLine => {
+    const line = rawLine.trimEnd();
+    if (BLOCK_SEPARATOR_LINE.test(line)) {
+      openBlock = [];
+      return;
     }
-  }
-  const mergedBlocks: string[][] = [];
-  let canTakeCredit = false;
-  for (const block of blocks.filter(blockLines => blockLines.length > 0)) {
-    if (canTakeCredit && isDetachedCredit(block)) {
-      mergedBlocks[mergedBlocks.length - 1]?.push(...block);
-      canTakeCredit = false;
-    } else {
-      mergedBlocks.push(block);
-      canTakeCredit = !block.some(line => LEADING_DASH.test(line));
+    if (openBlock.length === 0) {
+      blocks.push(openBlock);
+      assertImportRecordCount(blocks.length);
     }
-  }
-  return mergedBlocks;
-}
-
-function isDetachedCredit(block: readonly string[]): boolean {
-  const placeholder = `Quote.\n${block.join('\n')}`;
-  return block.length <= 5 && splitAttribution(placeholder)?.text === 'Quote.';
-}
-
-function splitBlock(
-  lines: readonly string[],
-  creditedLines: ReadonlySet<string>,
-  isWholeFile: boolean,
-): string[] {
-  const blockText = lines.join('\n').trim();
-  if (lines.length === 1 || findReaderCitation(blockText)) {
-    return [blockText];
-  }
-  if (lines.every(line => LIST_MARKER.test(line))) {
-    return [...lines];
-  }
-  const creditedCount = lines.filter(line => creditedLines.has(line)).length;
-  const creditLineCount = lines.filter(isCreditLine).length;
-  const endsWithCredit = splitAttribution(blockText, {
-    isCreditExpected: true,
+    openBlock.push({ text: line, kind: classifyLine(line) });
   });
-  const hasOneQuotePerLine =
-    creditedCount > 1 ||
-    (creditLineCount === 0 &&
-      !endsWithCredit &&
-      (isWholeFile || lines.length > MAX_POEM_LINE_COUNT));
-  return groupLines(
-    lines,
-    line => hasOneQuotePerLine || creditedLines.has(line),
+  return blocks;
+}
+
+function classifyLine(line: string): LineKind {
+  const content = removeListMarker(line);
+  const hasMarker = content !== line;
+  if (hasMarker && hasCredit(content)) {
+    return 'creditedQuote';
+  }
+  // After a hyphen that can be a bullet, only a clear name is a credit.
+  if (
+    LEADING_DASH.test(line) &&
+    findDashCredit(`${SAMPLE_PASSAGE}\n${line}`, !hasMarker)
+  ) {
+    return 'credit';
+  }
+  return !hasMarker && hasCredit(line) ? 'creditedQuote' : 'text';
+}
+
+function hasCredit(text: string): boolean {
+  return Boolean(splitAttribution(text, { isCreditExpected: true })?.author);
+}
+
+function isDetachedCredit(block: readonly ListLine[]): boolean {
+  return (
+    block.length <= MAX_CREDIT_LINE_COUNT &&
+    splitAttribution(`${SAMPLE_PASSAGE}\n${joinLines(block)}`)?.text ===
+      SAMPLE_PASSAGE
   );
 }
 
-/** Starts an entry after each credit line, and after each line that `endsEntry` accepts. */
-function groupLines(
-  lines: readonly string[],
-  endsEntry: (line: string) => boolean,
+function splitBlock(
+  lines: readonly ListLine[],
+  isWholeFile: boolean,
 ): string[] {
-  const groups: string[][] = [];
-  let isGroupComplete = true;
-  for (const line of lines) {
-    const isCredit = isCreditLine(line);
-    const isUrl = URL_LINE.test(line.trim());
-    const lastGroup = groups[groups.length - 1];
-    if (lastGroup && (!isGroupComplete || isCredit || isUrl)) {
-      lastGroup.push(line);
-    } else {
-      groups.push([line]);
-    }
-    isGroupComplete = isCredit || isUrl || endsEntry(line);
+  const blockText = joinLines(lines);
+  if (lines.length === 1 || findReaderCitation(blockText)) {
+    return [blockText];
   }
-  return groups.map(group => group.join('\n').trim());
+  if (lines.every(line => LIST_MARKER.test(line.text))) {
+    return lines.map(line => line.text);
+  }
+  const creditedCount = lines.filter(
+    line => line.kind === 'creditedQuote',
+  ).length;
+  const creditCount = lines.filter(line => line.kind === 'credit').length;
+  if (blockText.startsWith('>') && creditedCount <= 1) {
+    return [blockText];
+  }
+  const isUncreditedList =
+    creditCount === 0 &&
+    lines[lines.length - 1]?.kind === 'text' &&
+    (isWholeFile || lines.length > MAX_POEM_LINE_COUNT);
+  return groupLines(
+    lines,
+    isUncreditedList || creditedCount > Math.max(creditCount, 1),
+  );
 }
 
-function isCreditLine(line: string): boolean {
-  return LEADING_DASH.test(line) && isDetachedCredit([line]);
+/** An entry ends at a credit or, with `hasOneQuotePerLine`, at any line outside quotation marks. */
+function groupLines(
+  lines: readonly ListLine[],
+  hasOneQuotePerLine: boolean,
+): string[] {
+  const groups: ListLine[][] = [];
+  let group: ListLine[] = [];
+  let isGroupComplete = true;
+  let isInQuotation = false;
+  for (const line of lines) {
+    const isAppendix = line.kind === 'credit' || URL_LINE.test(line.text);
+    if (groups.length === 0 || (isGroupComplete && !isAppendix)) {
+      group = [];
+      groups.push(group);
+      isInQuotation = UNCLOSED_QUOTATION.test(line.text);
+    } else if (/["”]$/.test(line.text)) {
+      isInQuotation = false;
+    }
+    group.push(line);
+    isGroupComplete =
+      isAppendix ||
+      line.kind === 'creditedQuote' ||
+      (hasOneQuotePerLine && !isInQuotation);
+  }
+  return groups.map(joinLines);
+}
+
+function joinLines(lines: readonly ListLine[]): string {
+  return lines
+    .map(line => line.text)
+    .join('\n')
+    .trim();
 }
 
 function removeListMarker(text: string): string {

@@ -2,6 +2,7 @@ import type { ListConfirmationRequest, ParsedImport } from '../../types/import';
 import { splitAttribution, type Attribution } from '../attribution';
 import { UNKNOWN_FORMAT_MESSAGE } from '../importErrors';
 import { assertImportRecordCount } from '../importLimits';
+import { convertMarkdownToText } from '../markup';
 import type { ParseScheduler } from '../parseScheduler';
 import { createRecordCollector, SKIP_REASONS } from '../recordCollector';
 import { splitListEntries } from './listEntries';
@@ -11,6 +12,8 @@ const SAMPLE_ENTRY_COUNT = 5;
 const DETECTION_ENTRY_COUNT = 200;
 const MIN_CERTAIN_CREDIT_SHARE = 0.25;
 const MIN_LIKELY_CREDIT_SHARE = 0.5;
+const MIN_BLOCKQUOTE_SHARE = 0.2;
+const BLOCKQUOTE_MARKER = /^> ?/gm;
 const MARKDOWN_HEADING = /^#{1,6} [^\n]*$/;
 const TITLE_LINE = /^[^\n]{0,59}[^\s.!?…。！？"”»]$/;
 
@@ -44,25 +47,47 @@ export async function parseList(
   text: string,
   scheduler: ParseScheduler,
 ): Promise<ParsedImport> {
-  const entries = await splitListEntries(text, scheduler, [0, 0.4]);
+  const entries = await splitListEntries(text, scheduler, [0, 0.5]);
   assertImportRecordCount(entries.length);
   const isCreditExpected = hasMostlyCredits(entries);
 
+  const isMarkdownDocument =
+    entries.filter(isBlockquote).length >=
+    entries.length * MIN_BLOCKQUOTE_SHARE;
+
   const collector = createRecordCollector('list');
-  await scheduler.visitItems(entries, [0.4, 1], (entry, index) => {
-    const attribution = splitAttribution(entry, { isCreditExpected });
+  await scheduler.visitItems(entries, [0.5, 1], (entry, index) => {
+    const entryText = readEntryText(entry);
+    const attribution = splitAttribution(entryText, { isCreditExpected });
     const isTitle = index === 0 && isCreditExpected && TITLE_LINE.test(entry);
-    if (attribution) {
-      collector.addRecord(index + 1, attribution);
+    const draft = attribution ?? {
+      text: removeEnclosingMarks(entryText) ?? entryText,
+    };
+    if (attribution || isBlockquote(entry)) {
+      collector.addRecord(index + 1, draft);
     } else if (isTitle || MARKDOWN_HEADING.test(entry)) {
-      collector.skipRecord(index + 1, SKIP_REASONS.header, { text: entry });
+      collector.skipRecord(index + 1, SKIP_REASONS.header, draft);
+    } else if (isMarkdownDocument) {
+      collector.skipRecord(
+        index + 1,
+        'It is outside the quoted passages.',
+        draft,
+      );
     } else {
-      collector.addRecord(index + 1, {
-        text: removeEnclosingMarks(entry) ?? entry,
-      });
+      collector.addRecord(index + 1, draft);
     }
   });
   return collector.buildResult();
+}
+
+function isBlockquote(entry: string): boolean {
+  return entry.startsWith('>');
+}
+
+function readEntryText(entry: string): string {
+  return isBlockquote(entry)
+    ? convertMarkdownToText(entry.replace(BLOCKQUOTE_MARKER, '')).trim()
+    : entry;
 }
 
 function hasMostlyCredits(entries: readonly string[]): boolean {
@@ -78,7 +103,7 @@ function measureCreditShare(
 ): number {
   const attributions = entries
     .slice(0, DETECTION_ENTRY_COUNT)
-    .map(entry => splitAttribution(entry, { isCreditExpected }));
+    .map(entry => splitAttribution(readEntryText(entry), { isCreditExpected }));
   return (
     attributions.filter(hasCredit).length / Math.max(attributions.length, 1)
   );
