@@ -18,6 +18,7 @@ import { photoPicker } from './photoPicker';
 import { secureStore } from './secureStore';
 import { shareService } from './shareService';
 import { sqlDriver } from './sqlDriver';
+import { systemAppearance } from './systemAppearance';
 import { viewCapture } from './viewCapture';
 import { widgetStore } from './widgetStore';
 
@@ -38,6 +39,7 @@ export function createNativeDependencies(): AppDependencies {
     secureStore,
     SheetTextInput: BottomSheetTextInput,
     sqlDriver,
+    systemAppearance,
     viewCapture,
     widgetStore,
 
