@@ -28,6 +28,8 @@ interface PagedList {
 export interface QuoteList extends PagedList {
   quotes: Quote[];
   totalCount: number;
+  /** The query that produced `quotes`. It keeps its identity until another query has loaded. */
+  loadedQuery: QuoteQuery | null;
 }
 
 export interface FacetList extends PagedList {
@@ -39,11 +41,10 @@ export function useQuoteList(query: QuoteQuery): QuoteList {
   const context = useServices();
   const result = useInfiniteQuery({
     queryKey: QUERY_KEYS.quoteList(query),
-    queryFn: ({ pageParam }) =>
-      searchQuotes(context, query, {
-        offset: pageParam,
-        limit: QUOTE_PAGE_SIZE,
-      }),
+    queryFn: async ({ pageParam }) => {
+      const range = { offset: pageParam, limit: QUOTE_PAGE_SIZE };
+      return { ...(await searchQuotes(context, query, range)), query };
+    },
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
       offset + QUOTE_PAGE_SIZE < page.totalCount
@@ -60,6 +61,7 @@ export function useQuoteList(query: QuoteQuery): QuoteList {
     ...getListState(result),
     quotes,
     totalCount: pages?.[0]?.totalCount ?? 0,
+    loadedQuery: pages?.[0]?.query ?? null,
   };
 }
 

@@ -1,0 +1,151 @@
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+  type ViewToken,
+} from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useQuoteList } from '../../hooks/usePagedLists';
+import type { QuoteSelection } from '../../hooks/useQuoteSelection';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useSearchTerms } from '../../hooks/useSearchTerms';
+import type { QuoteQuery } from '../../types/library';
+import type { Quote } from '../../types/quote';
+import { ErrorState } from '../common/ErrorState';
+import { LoadingState } from '../common/LoadingState';
+import { QuoteListItem } from './QuoteListItem';
+import { SelectionBar } from './SelectionBar';
+
+interface QuoteListViewProps {
+  query: QuoteQuery;
+  /** From `useQuoteSelection`. A long press starts it, and the list shows its actions. */
+  selection: QuoteSelection;
+  /** Replaces the list when no quote matches. */
+  emptyState: ReactElement;
+  /** Scrolls with the rows. `loadedQuery` is the query that produced them. */
+  renderHeader?: (totalCount: number, loadedQuery: QuoteQuery) => ReactElement;
+  /** What the tag of a row shows. */
+  tagField?: 'category' | 'sourceDetail';
+  /** The height of the home bar, on a screen without a tab bar. */
+  bottomInset?: number;
+  /** Reports the first row that is mostly in view. */
+  onVisibleQuoteChange?: (quoteId: string) => void;
+}
+
+/** Anchoring would keep a quote that was just added above the viewport. */
+const SCROLL_ANCHORING = { disabled: true };
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
+/** In viewport heights. */
+const LOAD_MORE_DISTANCE = 3;
+/** Keeps the last row clear of the selection bar and of the + button. */
+const BOTTOM_PADDING = 80;
+
+/** The paged results of `query`. Pressing a row opens Detail. */
+export function QuoteListView({
+  query,
+  selection,
+  emptyState,
+  renderHeader,
+  tagField = 'category',
+  bottomInset = 0,
+  onVisibleQuoteChange,
+}: QuoteListViewProps): ReactElement {
+  const navigation = useRootNavigation();
+  const listRef = useRef<FlashListRef<Quote>>(null);
+  const { quotes, totalCount, loadedQuery, error, loadMore, reload } =
+    useQuoteList(query);
+  const searchTerms = useSearchTerms(loadedQuery?.searchText ?? '');
+  const { isActive, selectedIds, toggleQuote, end } = selection;
+
+  useScrollToTop(listRef);
+  useBackButton(useIsFocused() && isActive, end);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [loadedQuery]);
+
+  const openQuote = useCallback(
+    (quoteId: string) => navigation.navigate('Detail', { quoteId }),
+    [navigation],
+  );
+  const renderItem = useCallback<ListRenderItem<Quote>>(
+    ({ item }) => (
+      <QuoteListItem
+        quote={item}
+        tagLabel={
+          tagField === 'category' ? item.category : item.source?.detail ?? null
+        }
+        searchTerms={searchTerms}
+        isSelecting={isActive}
+        isSelected={selectedIds.has(item.id)}
+        onOpen={openQuote}
+        onToggleSelection={toggleQuote}
+      />
+    ),
+    [tagField, searchTerms, isActive, selectedIds, openQuote, toggleQuote],
+  );
+  const reportVisibleQuote = useCallback(
+    ({ viewableItems: [firstToken] }: { viewableItems: ViewToken<Quote>[] }) =>
+      firstToken && onVisibleQuoteChange?.(firstToken.key),
+    [onVisibleQuoteChange],
+  );
+
+  function renderContent(): ReactElement {
+    if (error !== null) {
+      return (
+        <ErrorState
+          title="Couldn’t load your quotes"
+          error={error}
+          onRetry={reload}
+        />
+      );
+    }
+    if (loadedQuery === null) {
+      return <LoadingState />;
+    }
+    if (totalCount === 0) {
+      return emptyState;
+    }
+    return (
+      <FlashList
+        ref={listRef}
+        testID="quote-list"
+        data={quotes}
+        keyExtractor={getQuoteId}
+        renderItem={renderItem}
+        ListHeaderComponent={renderHeader?.(totalCount, loadedQuery)}
+        onEndReached={loadMore}
+        onEndReachedThreshold={LOAD_MORE_DISTANCE}
+        onViewableItemsChanged={reportVisibleQuote}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: BOTTOM_PADDING + bottomInset }}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      {renderContent()}
+      {isActive && (
+        <SelectionBar
+          selectedQuotes={quotes.filter(quote => selectedIds.has(quote.id))}
+          bottomInset={bottomInset}
+          onEnd={end}
+        />
+      )}
+    </View>
+  );
+}
+
+function getQuoteId(quote: Quote): string {
+  return quote.id;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
