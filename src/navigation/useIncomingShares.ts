@@ -1,0 +1,3 @@
+import type { RootNavigationRef } from './navigationRef';
+
+export function useIncomingShares(_navigationRef: RootNavigationRef): void {}

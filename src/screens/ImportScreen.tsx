@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../components/common/Screen';
+import { TabHeader } from '../components/common/TabHeader';
+
+export function ImportScreen(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="Import" />
+    </Screen>
+  );
+}
