@@ -2,14 +2,19 @@ import { createAiClient } from '../../api/aiClient';
 import { listModels } from '../../api/openAiFormat';
 import { createPhotoClient } from '../../api/photoClient';
 import type { ServiceConnection } from '../../api/request';
-import { ServiceError } from '../../api/serviceError';
+import { isServiceError, ServiceError } from '../../api/serviceError';
 import { createSpeechClient, listVoices } from '../../api/speechClient';
 import type { LoadedAudioClip } from '../../platform/media';
 import type { ServiceKind } from '../../types/remote';
 import type { ServiceContext } from '../context';
 import { writeAndLoadAudio } from './audioFiles';
 import { readKey } from './keyStore';
-import type { ServiceForm } from './serviceForm';
+import { isSavedConnection, type ServiceForm } from './serviceForm';
+import {
+  getServiceSettings,
+  setKeyStatus,
+  type SavedKeyStatus,
+} from './serviceSettings';
 
 /*
  * These functions call a service with the values of its settings form, saved or not. `form` is the
@@ -22,34 +27,39 @@ export const SAMPLE_QUOTE_TEXT =
 
 export type ServiceOptionField = 'model' | 'voiceId';
 
-/** Makes the call that the feature makes, because some servers list their models to any key. */
+/** Rejects with the reason when the test fails. A test of the saved key updates its status. */
 export async function testService(
   context: ServiceContext,
   service: ServiceKind,
   form: ServiceForm,
   signal?: AbortSignal,
 ): Promise<void> {
-  const connection = await createFormConnection(context, service, form);
-  switch (service) {
-    case 'ai':
-      await createAiClient(connection, form.model).explain(
-        SAMPLE_QUOTE_TEXT,
-        null,
-        null,
-        signal,
-      );
-      break;
-    case 'speech':
-      await createSpeechClient(connection, form.model).synthesize(
-        SAMPLE_QUOTE_TEXT,
-        form.voiceId,
-        signal,
-      );
-      break;
-    case 'photo':
-      await createPhotoClient(connection).random({ signal });
-      break;
+  async function recordResult(error: unknown): Promise<void> {
+    const keyStatus = getTestedStatus(error);
+    const savedSettings = await getServiceSettings(context, service);
+    if (keyStatus && isSavedConnection(savedSettings, form)) {
+      await setKeyStatus(context, service, keyStatus);
+    }
   }
+
+  try {
+    await callService(context, service, form, signal);
+  } catch (error) {
+    await recordResult(error);
+    throw error;
+  }
+  await recordResult(null);
+}
+
+/** Returns what a test says about the key, if anything. `error` is null for a test that passed. */
+export function getTestedStatus(error: unknown): SavedKeyStatus | undefined {
+  if (error === null) {
+    return 'working';
+  }
+  if (isServiceError(error, 'offline', 'cancelled', 'missingKey')) {
+    return undefined;
+  }
+  return isServiceError(error, 'keyRejected') ? 'rejected' : 'untested';
 }
 
 export async function listServiceOptions(
@@ -84,6 +94,36 @@ export async function loadVoiceSample(
     `temporary/voice-sample.${fileExtension}`,
     bytes,
   );
+}
+
+/** Makes the call that the feature makes, because some servers list their models to any key. */
+async function callService(
+  context: ServiceContext,
+  service: ServiceKind,
+  form: ServiceForm,
+  signal?: AbortSignal,
+): Promise<void> {
+  const connection = await createFormConnection(context, service, form);
+  switch (service) {
+    case 'ai':
+      await createAiClient(connection, form.model).explain(
+        SAMPLE_QUOTE_TEXT,
+        null,
+        null,
+        signal,
+      );
+      break;
+    case 'speech':
+      await createSpeechClient(connection, form.model).synthesize(
+        SAMPLE_QUOTE_TEXT,
+        form.voiceId,
+        signal,
+      );
+      break;
+    case 'photo':
+      await createPhotoClient(connection).random({ signal });
+      break;
+  }
 }
 
 async function createFormConnection(

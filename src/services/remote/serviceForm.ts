@@ -36,6 +36,14 @@ export function hasKeyForAddress(
   );
 }
 
+/** Reports whether the parsed `form` keeps the saved address and key. */
+export function isSavedConnection(
+  savedSettings: ServiceSettings,
+  form: ServiceForm,
+): boolean {
+  return form.key === '' && form.address === savedSettings.address;
+}
+
 /** Returns the rules of the settings form. Parsing normalizes every field. */
 export function createServiceFormSchema(
   service: ServiceKind,

@@ -10,7 +10,11 @@ import {
   type Setting,
 } from '../settings';
 import { deleteKey, readKey, writeKey } from './keyStore';
-import { createServiceFormSchema, type ServiceForm } from './serviceForm';
+import {
+  createServiceFormSchema,
+  isSavedConnection,
+  type ServiceForm,
+} from './serviceForm';
 
 const serviceSettingsSchema = z.object({
   address: z.string(),
@@ -41,18 +45,26 @@ export function getServiceSettings(
   return readSetting(context.database, SERVICE_SETTINGS[service]);
 }
 
-/** Validates and saves `form`. When the keystore or the database fails, neither one changes. */
+/**
+ * Validates and saves `form`. `testedStatus` is the result of a test of these values, if any. When
+ * the keystore fails, nothing changes.
+ */
 export async function saveServiceSettings(
   context: ServiceContext,
   service: ServiceKind,
   form: ServiceForm,
-  keyStatus: SavedKeyStatus = 'untested',
+  testedStatus?: SavedKeyStatus,
 ): Promise<void> {
   const savedSettings = await getServiceSettings(context, service);
   const { key, ...fields } = createServiceFormSchema(
     service,
     savedSettings,
   ).parse(form);
+  const keyStatus =
+    testedStatus ??
+    (isSavedConnection(savedSettings, { key, ...fields })
+      ? savedSettings.keyStatus
+      : 'untested');
   const settingKey = SERVICE_SETTINGS[service].key;
   await keystoreMutex.runExclusive(() =>
     context.database.transaction().execute(async transaction => {

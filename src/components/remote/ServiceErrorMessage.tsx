@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { isServiceError } from '../../api/serviceError';
+import { COMPACT_FONT_SCALE } from '../../constants/theme';
+import { getErrorMessage } from '../../utils/errors';
+import { IconNote } from './IconNote';
+
+interface ServiceErrorMessageProps {
+  error: unknown;
+}
+
+export function ServiceErrorMessage({
+  error,
+}: ServiceErrorMessageProps): ReactElement {
+  const isOffline = isServiceError(error, 'offline');
+  return (
+    <IconNote
+      role="alert"
+      aria-live="polite"
+      icon={isOffline ? 'wifi-off' : 'alert-circle-outline'}
+      iconColor={isOffline ? 'textMuted' : 'danger'}
+      color="text"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {getErrorMessage(error)}
+    </IconNote>
+  );
+}
