@@ -1,0 +1,69 @@
+import {
+  StackActions,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useConfirmation } from '../../context/ConfirmContext';
+import { useRootNavigation } from '../useRootNavigation';
+
+interface EditorExitOptions {
+  hasUnsavedChanges: boolean;
+  isEditing: boolean;
+  /** Completes before the Editor closes. */
+  onDiscard: () => Promise<void>;
+}
+
+interface EditorExit {
+  /** True from a confirmed Discard or a completed Save until the Editor unmounts. */
+  isExiting: boolean;
+  exitToDetail: (quoteId: string) => void;
+}
+
+/** Confirms unsaved changes for Cancel, the back gesture and Android's back button. */
+export function useEditorExit({
+  hasUnsavedChanges,
+  isEditing,
+  onDiscard,
+}: EditorExitOptions): EditorExit {
+  const navigation = useRootNavigation();
+  const requestConfirmation = useConfirmation();
+  // Dispatched from an effect, because `usePreventRemove` is lifted only by a render.
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  const isExiting = exitAction !== null;
+
+  usePreventRemove(hasUnsavedChanges && !isExiting, async ({ data }) => {
+    const isConfirmed = await requestConfirmation({
+      title: isEditing ? 'Discard your changes?' : 'Discard this quote?',
+      message: isEditing
+        ? 'The quote stays as it was.'
+        : 'It hasn’t been saved to your library.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await onDiscard();
+      setExitAction(data.action);
+    }
+  });
+
+  useEffect(() => {
+    if (exitAction) {
+      navigation.dispatch(exitAction);
+    }
+  }, [exitAction, navigation]);
+
+  function exitToDetail(quoteId: string): void {
+    const { name, params = {} } = navigation.getState().routes.at(-2) ?? {};
+    const isAboveDetail =
+      name === 'Detail' && 'quoteId' in params && params.quoteId === quoteId;
+    setExitAction(
+      isAboveDetail
+        ? StackActions.pop()
+        : StackActions.replace('Detail', { quoteId }),
+    );
+  }
+
+  return { isExiting, exitToDetail };
+}
