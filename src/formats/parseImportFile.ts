@@ -1,4 +1,5 @@
 import type { ImportParseOptions, ImportParseResult } from '../types/import';
+import { assertNotBinaryFile } from './binaryFiles';
 import { parseBundle } from './bundle';
 import {
   createMappingRequest,
@@ -21,11 +22,6 @@ import {
 
 /** The format is recognized from this many leading characters. */
 const SAMPLE_LENGTH = 16 * 1024;
-const SIGNATURE_LENGTH = 12;
-/** ZIP (xlsx, Numbers, docx, EPUB), xls and doc, PDF, PNG, JPEG, GIF, WebP and HEIC, as Latin-1. */
-const BINARY_SIGNATURE =
-  // eslint-disable-next-line no-control-regex -- Signatures contain control bytes.
-  /^(?:PK\x03\x04|\xD0\xCF\x11\xE0|%PDF-|\x89PNG|\xFF\xD8\xFF|GIF8[79]a|RIFF.{4}WEBP|\x00{3}.ftyp)/s;
 /** `[1] First quote` and `[Author] Title` do not start like JSON. */
 const JSON_START = /^(?:\{|\[\s*(?:[[{"\]]|$|-?[\d.]+(?:,|\]\s*$)))/;
 const MARKUP_START = /^<(?:!doctype|\?xml|html|svg)/i;
@@ -39,10 +35,7 @@ export async function parseImportFile(
   options: ImportParseOptions = {},
 ): Promise<ImportParseResult> {
   assertImportByteCount(bytes.length);
-  const signature = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
-  if (BINARY_SIGNATURE.test(signature)) {
-    throw new UnknownFormatError();
-  }
+  assertNotBinaryFile(bytes);
   return parseImportText(decodeText(bytes), options);
 }
 

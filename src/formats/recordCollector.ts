@@ -45,7 +45,7 @@ export function createRecordCollector(format: ImportFormat): RecordCollector {
     draft: QuoteDraft,
     metadata: RecordMetadata = {},
   ): void {
-    const input = createQuoteInput(draft);
+    const input = normalizeDraft(draft);
     const reason = findSkipReason(input);
     if (reason !== null) {
       const hasContent = input.text !== '' || input.notes !== null;
@@ -69,7 +69,7 @@ export function createRecordCollector(format: ImportFormat): RecordCollector {
     reason: string,
     draft?: QuoteDraft,
   ): void {
-    const input = draft ? createQuoteInput(draft) : null;
+    const input = draft ? normalizeDraft(draft) : null;
     skipped.push({ recordNumber, reason, input });
   }
 
@@ -95,7 +95,7 @@ export function joinNotes(
 }
 
 /** Trims every value. A short field over its limit is truncated, and its full value joins the notes. */
-function createQuoteInput(draft: QuoteDraft): QuoteInput {
+function normalizeDraft(draft: QuoteDraft): QuoteInput {
   let notes = trimToNull(draft.notes);
 
   function fitValue(

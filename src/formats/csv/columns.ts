@@ -39,7 +39,7 @@ const KNOWN_NAMES = new Set(Object.values(HEADER_NAMES).flat());
 
 /** `Book Title`, `book_title` and `BOOK TITLE:` are all `booktitle`. */
 export function normalizeHeader(cell: string): string {
-  return cell.toLowerCase().replace(/[\s_:*#"()-]/g, '');
+  return cell.toLowerCase().replace(/[\s_:*"()-]|#$/g, '');
 }
 
 export function findFieldColumns(headerNames: readonly string[]): FieldColumns {

@@ -5,6 +5,8 @@ import { findDashCredit, LEADING_DASH } from './dashCredits';
 import { findReaderCitation } from './readerCitations';
 
 const PERCENT_LINE = /^[ \t]*%%?[ \t]*$/m;
+/** With longer entries on average, a `%` line is stray and separates nothing. */
+const MAX_PERCENT_ENTRY_LENGTH = 10_000;
 /** A blank line, or a horizontal rule such as `---` or `* * *`. */
 const BLOCK_SEPARATOR_LINE = /^(?:[-*_=~—] ?){3,200}$|^$/;
 const LIST_MARKER = /^(?:[-*+•] |\d{1,6}[.)] )/;
@@ -30,11 +32,12 @@ export async function splitListEntries(
   scheduler: ParseScheduler,
   [start, end]: ProgressRange,
 ): Promise<string[]> {
-  if (PERCENT_LINE.test(text)) {
-    return text
-      .split(PERCENT_LINE)
-      .map(entry => entry.trim())
-      .filter(Boolean);
+  const percentEntries = text.split(PERCENT_LINE);
+  if (
+    percentEntries.length > 1 &&
+    text.length / percentEntries.length <= MAX_PERCENT_ENTRY_LENGTH
+  ) {
+    return percentEntries.map(entry => entry.trim()).filter(Boolean);
   }
   const middle = (start + end) / 2;
   const blocks = await readBlocks(text, scheduler, [start, middle]);

@@ -12,7 +12,7 @@ const SAMPLE_ENTRY_COUNT = 5;
 const DETECTION_ENTRY_COUNT = 200;
 const MIN_CERTAIN_CREDIT_SHARE = 0.25;
 const MIN_LIKELY_CREDIT_SHARE = 0.5;
-const MIN_BLOCKQUOTE_SHARE = 0.2;
+const MIN_BLOCKQUOTE_SHARE = 0.15;
 const BLOCKQUOTE_MARKER = /^> ?/gm;
 const MARKDOWN_HEADING = /^#{1,6} [^\n]*$/;
 const TITLE_LINE = /^[^\n]{0,59}[^\s.!?…。！？"”»]$/;
@@ -51,9 +51,7 @@ export async function parseList(
   assertImportRecordCount(entries.length);
   const isCreditExpected = hasMostlyCredits(entries);
 
-  const isMarkdownDocument =
-    entries.filter(isBlockquote).length >=
-    entries.length * MIN_BLOCKQUOTE_SHARE;
+  const isMarkdown = isMarkdownDocument(entries);
 
   const collector = createRecordCollector('list');
   await scheduler.visitItems(entries, [0.5, 1], (entry, index) => {
@@ -67,7 +65,7 @@ export async function parseList(
       collector.addRecord(index + 1, draft);
     } else if (isTitle || MARKDOWN_HEADING.test(entry)) {
       collector.skipRecord(index + 1, SKIP_REASONS.header, draft);
-    } else if (isMarkdownDocument) {
+    } else if (isMarkdown) {
       collector.skipRecord(
         index + 1,
         'It is outside the quoted passages.',
@@ -78,6 +76,12 @@ export async function parseList(
     }
   });
   return collector.buildResult();
+}
+
+/** In such a document only the block quotes are quotes, and the rest is commentary. */
+function isMarkdownDocument(entries: readonly string[]): boolean {
+  const blockquoteCount = entries.filter(isBlockquote).length;
+  return blockquoteCount >= entries.length * MIN_BLOCKQUOTE_SHARE;
 }
 
 function isBlockquote(entry: string): boolean {
@@ -101,7 +105,10 @@ function measureCreditShare(
   entries: readonly string[],
   isCreditExpected: boolean,
 ): number {
-  const attributions = entries
+  const quoteEntries = isMarkdownDocument(entries)
+    ? entries.filter(isBlockquote)
+    : entries;
+  const attributions = quoteEntries
     .slice(0, DETECTION_ENTRY_COUNT)
     .map(entry => splitAttribution(readEntryText(entry), { isCreditExpected }));
   return (
