@@ -14,10 +14,19 @@ export interface QuoteSelection {
   filter: QuoteFilter;
 }
 
+export interface SortedSelection extends QuoteSelection {
+  sort: QuoteSort;
+  /** The result of `countQuotes`, which decides the query plan. */
+  totalCount: number;
+}
+
 type Sql = RawBuilder<unknown>;
 
 /** Up to this count it is quicker to sort the matches than to scan an index that is already sorted. */
 const MAX_SORTED_MATCH_COUNT = 1000;
+
+/** How many quotes `createLeadingMatchesClause` examines for each match that it needs. */
+const CANDIDATES_PER_MATCH = 10;
 
 const SORTS: Record<QuoteSort, { index: string; orderBy: Sql }> = {
   newest: {
@@ -46,25 +55,41 @@ export async function countQuotes(
 }
 
 /** Picks the page's row ids from an index alone, then loads only those rows. */
-export function selectQuotePage(
+export async function selectQuotePage(
   database: Database,
-  selection: QuoteSelection & { sort: QuoteSort; totalCount: number },
-  { offset, limit }: PageRange,
+  selection: SortedSelection,
+  range: PageRange,
 ): Promise<Quote[]> {
   const { orderBy } = SORTS[selection.sort];
-  return selectQuotes(
-    database,
-    sql`row_id IN (
-      SELECT row_id ${createFromClause(selection, choosePageIndex(selection))}
-      ORDER BY ${orderBy} LIMIT ${limit} OFFSET ${offset}
-    ) ORDER BY ${orderBy}`,
+
+  function selectPageFrom(fromClause: Sql): Promise<Quote[]> {
+    return selectQuotes(
+      database,
+      sql`row_id IN (SELECT row_id ${fromClause} ORDER BY ${orderBy} LIMIT ${range.limit} OFFSET ${range.offset})
+        ORDER BY ${orderBy}`,
+    );
+  }
+
+  if (
+    selection.terms.length > 0 &&
+    selection.totalCount > MAX_SORTED_MATCH_COUNT
+  ) {
+    const quotes = await selectPageFrom(
+      createLeadingMatchesClause(selection, range),
+    );
+    if (quotes.length === range.limit) {
+      return quotes;
+    }
+  }
+  return selectPageFrom(
+    createFromClause(selection, choosePageIndex(selection)),
   );
 }
 
 /** Returns the index of `quoteId` in the sorted selection, or null when it is not selected. */
 export async function selectQuoteIndex(
   database: Database,
-  selection: QuoteSelection & { sort: QuoteSort; totalCount: number },
+  selection: SortedSelection,
   quoteId: string,
 ): Promise<number | null> {
   const { rows } = await sql<{ position: number }>`
@@ -111,9 +136,7 @@ function createCountQuery(selection: QuoteSelection): Sql {
   )} FROM library_counter`;
 }
 
-function choosePageIndex(
-  selection: QuoteSelection & { sort: QuoteSort; totalCount: number },
-): string {
+function choosePageIndex(selection: SortedSelection): string {
   const isFiltered =
     selection.terms.length > 0 ||
     listFilterConditions(selection.filter).length > 0;
@@ -156,6 +179,36 @@ function createFromClause(
     conditions,
     sql` AND `,
   )}`;
+}
+
+/**
+ * Selects the matches among the first quotes in sort order. A common word fills a page from those,
+ * and the search index is then read only between their lowest and highest row ids.
+ */
+function createLeadingMatchesClause(
+  selection: SortedSelection,
+  { offset, limit }: PageRange,
+): Sql {
+  return sql`FROM (
+    WITH candidate AS MATERIALIZED (
+      SELECT row_id, created_at, author_key ${
+        selection.sort === 'page' ? sql`, page_key` : sql``
+      }
+      ${createFromClause(
+        { ...selection, terms: [] },
+        choosePageIndex(selection),
+      )}
+      ORDER BY ${SORTS[selection.sort].orderBy} LIMIT ${
+    (offset + limit) * CANDIDATES_PER_MATCH
+  }
+    )
+    SELECT * FROM candidate WHERE +row_id IN (
+      SELECT rowid FROM quote_search WHERE quote_search MATCH ${createMatchExpression(
+        selection.terms,
+      )}
+        AND rowid BETWEEN (SELECT min(row_id) FROM candidate) AND (SELECT max(row_id) FROM candidate)
+    )
+  ) AS quote`;
 }
 
 function listFilterConditions(filter: QuoteFilter): Sql[] {

@@ -2,7 +2,7 @@ import {
   countQuotes,
   selectQuoteIndex,
   selectQuotePage,
-  type QuoteSelection,
+  type SortedSelection,
 } from '../database/quoteList';
 import {
   selectDuplicateQuotes,
@@ -16,7 +16,6 @@ import type {
   QuoteFilter,
   QuotePage,
   QuoteQuery,
-  QuoteSort,
 } from '../types/library';
 import type { Quote, QuoteInput } from '../types/quote';
 import { isSearchable, parseSearchTerms } from '../utils/searchQuery';
@@ -100,7 +99,7 @@ export async function findQuoteIndex(
 async function resolveSelection(
   context: ServiceContext,
   { searchText, filter, sort }: QuoteQuery,
-): Promise<QuoteSelection & { sort: QuoteSort; totalCount: number }> {
+): Promise<SortedSelection> {
   const isSearch = isSearchable(searchText);
   const terms = isSearch ? parseSearchTerms(searchText) : [];
   const isOnlyPunctuation = isSearch && terms.length === 0;

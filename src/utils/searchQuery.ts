@@ -24,6 +24,8 @@ export function isSearchable(searchText: string): boolean {
 /** Splits what the user typed into terms, all of which must match. The result has no query syntax. */
 export function parseSearchTerms(searchText: string): SearchTerm[] {
   const phrases = unifyApostrophes(searchText)
+    // A symbol such as ™ is indexed as its letters, so it must not separate terms.
+    .normalize('NFKC')
     .split(TERM_SEPARATORS)
     .map(normalizeSearchText);
   return [...new Set(phrases)]
