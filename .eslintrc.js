@@ -63,9 +63,15 @@ function createImportRule(directory, { allowsNativeCode = false } = {}) {
         'Only src/platform/native imports native code. Use AppDependencies.',
     });
   }
-  const paths = REACT_FREE_DIRECTORIES.includes(directory)
-    ? ['react', 'react-native']
-    : [];
+  const paths = [
+    {
+      name: 'date-fns',
+      message: 'Metro bundles the whole package. Import date-fns/<function>.',
+    },
+    ...(REACT_FREE_DIRECTORIES.includes(directory)
+      ? ['react', 'react-native']
+      : []),
+  ];
   return { 'no-restricted-imports': ['error', { paths, patterns }] };
 }
 

@@ -1,8 +1,14 @@
 import {
+  selectFacetByNameKey,
   selectFacetPage,
   selectFacetsByKey,
   type FacetOrder,
 } from '../database/facetReader';
+import {
+  createAuthorKey,
+  createNameKey,
+  createSourceKey,
+} from '../database/keys';
 import type { Facet, FacetKind, PageRange } from '../types/library';
 import { parseSearchTerms } from '../utils/searchQuery';
 import type { ServiceContext } from './context';
@@ -33,4 +39,30 @@ export function getFacets(
   keys: string[],
 ): Promise<Facet[]> {
   return selectFacetsByKey(context.database, kind, keys);
+}
+
+/** Identifies a facet by what the user sees. `author` applies to a source only. */
+export type FacetName = Pick<Facet, 'kind' | 'author'> & { name: string };
+
+/** Returns the facet whose name equals the given one under case folding. */
+export function findFacet(
+  context: ServiceContext,
+  facetName: FacetName,
+): Promise<Facet | null> {
+  return selectFacetByNameKey(
+    context.database,
+    facetName.kind,
+    createFacetNameKey(facetName),
+  );
+}
+
+function createFacetNameKey({ kind, name, author }: FacetName): string {
+  switch (kind) {
+    case 'author':
+      return createAuthorKey(name);
+    case 'category':
+      return createNameKey(name);
+    case 'source':
+      return createSourceKey(name, author);
+  }
 }
