@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { setCorsHeaders } from '../../dev/fakeServer/replies';
 import type { ServiceConnection } from '../../src/api/request';
 
 interface ScriptedReply {
@@ -22,6 +23,11 @@ export async function startScriptedServer(): Promise<ScriptedServer> {
   const requests: IncomingMessage[] = [];
   let currentReply: ScriptedReply = {};
   const server = createServer((request, response) => {
+    setCorsHeaders(response);
+    if (request.method === 'OPTIONS') {
+      response.end();
+      return;
+    }
     const { status = 200, headers, body = {} } = currentReply;
     const isRawBody = typeof body === 'string' || body instanceof Uint8Array;
     requests.push(request);

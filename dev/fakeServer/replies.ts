@@ -19,6 +19,15 @@ export function createErrorReply(status: number, type: string): Reply {
   return createJsonReply({ error: { type, message: type } }, status);
 }
 
+export function setCorsHeaders(response: ServerResponse): void {
+  response.setHeader('Access-Control-Allow-Origin', '*');
+  response.setHeader('Access-Control-Allow-Methods', 'GET, POST, PUT');
+  response.setHeader(
+    'Access-Control-Allow-Headers',
+    'Accept-Version, Authorization, Cache-Control, Content-Type',
+  );
+}
+
 export function sendReply(response: ServerResponse, reply: Reply): void {
   response.writeHead(reply.status, {
     'Content-Type': reply.contentType,

@@ -17,6 +17,7 @@ import {
   createJsonReply,
   sendFailure,
   sendReply,
+  setCorsHeaders,
 } from './replies';
 import { createApiReply, createImageReply, type RouteState } from './routes';
 
@@ -99,15 +100,6 @@ function createSession(baseUrl: string): Session {
     explanationCount: 0,
     photoCount: 0,
   };
-}
-
-function setCorsHeaders(response: ServerResponse): void {
-  response.setHeader('Access-Control-Allow-Origin', '*');
-  response.setHeader('Access-Control-Allow-Methods', 'GET, POST, PUT');
-  response.setHeader(
-    'Access-Control-Allow-Headers',
-    'Accept-Version, Authorization, Cache-Control, Content-Type',
-  );
 }
 
 function routeRequest(
