@@ -8,8 +8,8 @@ import { IconButton } from '../common/IconButton';
 const BUTTON_SIZE = 56;
 const BOTTOM_MARGIN = 12;
 
-/** The height of the strip that the button floats in. */
-export const ADD_BUTTON_AREA_HEIGHT = BUTTON_SIZE + 2 * BOTTOM_MARGIN;
+/** The side of the square, in the bottom right corner, that the button floats in. */
+export const ADD_BUTTON_AREA_SIZE = BUTTON_SIZE + 2 * BOTTOM_MARGIN;
 
 export function AddQuoteButton(): ReactElement {
   const { colors } = useTheme();

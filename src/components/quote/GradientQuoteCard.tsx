@@ -1,6 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { UNKNOWN_AUTHOR_LABEL } from '../../constants/labels';
 import {
   COMPACT_FONT_SCALE,
@@ -21,7 +26,8 @@ import { QuoteText } from './QuoteText';
 
 interface GradientQuoteCardProps {
   quote: Quote;
-  onPress: () => void;
+  /** Without it the text is not a control. */
+  onPress?: () => void;
   /** Icon buttons in the bottom corner. */
   actions?: ReactNode;
   searchTerms?: SearchTerm[];
@@ -46,11 +52,9 @@ export function GradientQuoteCard({
 }: GradientQuoteCardProps): ReactElement {
   const { colors } = useTheme();
   const sourceTitle = quote.source?.title;
-  const body = (
-    <Touchable
-      onPress={() => onPress()}
-      style={[styles.body, isCompact && styles.compactBody]}
-    >
+  const bodyStyle = [styles.body, isCompact && styles.compactBody];
+  const content = (
+    <>
       {!isCompact && <QuoteMark color={colors.onGradient} />}
       <View style={styles.text}>
         <QuoteText
@@ -62,7 +66,14 @@ export function GradientQuoteCard({
           <HighlightedText {...markMatches(quote.text, searchTerms)} />
         </QuoteText>
       </View>
+    </>
+  );
+  const body = onPress ? (
+    <Touchable onPress={() => onPress()} style={bodyStyle}>
+      {content}
     </Touchable>
+  ) : (
+    <View style={bodyStyle}>{content}</View>
   );
   return (
     <View style={[styles.card, size === 'fill' && styles.fill, style]}>

@@ -14,8 +14,8 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSearchTerms } from '../../hooks/useSearchTerms';
 import type { QuoteQuery } from '../../types/library';
 import type { Quote } from '../../types/quote';
-import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
+import { LibraryErrorState } from './LibraryErrorState';
 import { QuoteListItem } from './QuoteListItem';
 import { SelectionBar } from './SelectionBar';
 
@@ -24,7 +24,7 @@ interface QuoteListViewProps {
   /** From `useQuoteSelection`. A long press starts it, and the list shows its actions. */
   selection: QuoteSelection;
   /** Replaces the list when no quote matches. */
-  emptyState: ReactElement;
+  emptyState: ReactElement | ((loadedQuery: QuoteQuery) => ReactElement);
   /** Scrolls with the rows. `loadedQuery` is the query that produced them. */
   renderHeader?: (totalCount: number, loadedQuery: QuoteQuery) => ReactElement;
   /** What the tag of a row shows. */
@@ -55,7 +55,7 @@ export function QuoteListView({
 }: QuoteListViewProps): ReactElement {
   const navigation = useRootNavigation();
   const listRef = useRef<FlashListRef<Quote>>(null);
-  const { quotes, totalCount, loadedQuery, error, loadMore, reload } =
+  const { quotes, totalCount, loadedQuery, error, loadMore } =
     useQuoteList(query);
   const searchTerms = useSearchTerms(loadedQuery?.searchText ?? '');
   const { isActive, selectedIds, toggleQuote, end } = selection;
@@ -94,19 +94,15 @@ export function QuoteListView({
 
   function renderContent(): ReactElement {
     if (error !== null) {
-      return (
-        <ErrorState
-          title="Couldn’t load your quotes"
-          error={error}
-          onRetry={reload}
-        />
-      );
+      return <LibraryErrorState error={error} />;
     }
     if (loadedQuery === null) {
       return <LoadingState />;
     }
     if (totalCount === 0) {
-      return emptyState;
+      return typeof emptyState === 'function'
+        ? emptyState(loadedQuery)
+        : emptyState;
     }
     return (
       <FlashList

@@ -1,0 +1,178 @@
+import type { Page } from '@playwright/test';
+import {
+  getButton,
+  LONGEST_QUOTE,
+  searchLibrary,
+  showCards,
+} from '../support/libraryPage';
+import { defineScene } from './defineScene';
+
+const RIGHT_TO_LEFT_QUOTE = {
+  text: 'على قدر أهل العزم تأتي العزائم، وتأتي على قدر الكرام المكارم',
+  author: 'المتنبي',
+  category: 'شعر',
+  source: { title: 'ديوان المتنبي' },
+  isPinned: true,
+};
+
+/** Makes each later read of a list of quotes hang or fail. */
+async function interceptQuoteReads(
+  page: Page,
+  outcome: 'pending' | 'rejected',
+): Promise<void> {
+  await page.evaluate(async readOutcome => {
+    const context = await window.preview.getContext();
+    context.database = context.database.withPlugin({
+      transformQuery: ({ node }) => node,
+      transformResult: () =>
+        readOutcome === 'pending'
+          ? new Promise(() => {})
+          : Promise.reject(new Error('disk I/O error')),
+    });
+  }, outcome);
+}
+
+async function startSelection(page: Page): Promise<void> {
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Select quotes').click();
+  await page.getByRole('checkbox', { name: 'I went to the woods' }).click();
+  await page.getByText('1 selected').waitFor();
+}
+
+async function checkFilterValues(page: Page): Promise<void> {
+  await getButton(page, 'Author').click();
+  const checkboxes = page.getByRole('dialog').getByRole('checkbox');
+  await checkboxes.nth(0).click();
+  await checkboxes.nth(1).click();
+}
+
+defineScene('library-empty', async ({ page, app }) => {
+  await app.open();
+  await page.getByText('No quotes yet').waitFor();
+});
+
+defineScene('library-list', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await page.getByText('All quotes · 40').waitFor();
+});
+
+defineScene('library-loading', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await page.getByText('All quotes · 40').waitFor();
+  await interceptQuoteReads(page, 'pending');
+  await page.getByRole('radio', { name: 'Cards' }).click();
+  await page.getByLabel('Loading').waitFor();
+});
+
+defineScene('library-error', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await page.getByText('All quotes · 40').waitFor();
+  await interceptQuoteReads(page, 'rejected');
+  await page.getByRole('checkbox', { name: 'Favorites' }).click();
+  await getButton(page, 'Retry').waitFor();
+});
+
+defineScene('library-longest', async ({ page, app }) => {
+  await app.open();
+  await app.controls.addQuotes([{ text: 'Know thyself.' }, LONGEST_QUOTE]);
+  await page.getByText('All quotes · 2').waitFor();
+});
+
+defineScene('library-right-to-left', async ({ page, app }) => {
+  await app.open();
+  await app.controls.addQuotes([
+    { text: '千里之行，始于足下。', author: '老子', category: '道' },
+    RIGHT_TO_LEFT_QUOTE,
+  ]);
+  await page.getByText('All quotes · 2').waitFor();
+});
+
+defineScene('library-search', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await app.controls.addQuotes([
+    { text: `${LONGEST_QUOTE.text.slice(0, 900)} and so, patience.` },
+    {
+      text: 'No great thing is created suddenly.',
+      author: 'Epictetus',
+      category: 'Stoicism',
+      source: { title: 'Discourses' },
+      notes:
+        'From the chapter on what philosophy promises. A fig needs time to ripen, so read this when I run out of patience.',
+    },
+  ]);
+  await searchLibrary(page, 'patien');
+  await page.getByText(/\d+ matches/).waitFor();
+});
+
+defineScene('library-no-matches', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await searchLibrary(page, 'zeppelin');
+  await page.getByText('No matches').waitFor();
+});
+
+defineScene('library-no-favorites', async ({ page, app }) => {
+  await app.open();
+  await app.controls.addQuotes([{ text: 'Know thyself.' }]);
+  await page.getByRole('checkbox', { name: 'Favorites' }).click();
+  await page.getByText('No favorites yet').waitFor();
+});
+
+defineScene('library-filter-sheet', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await checkFilterValues(page);
+});
+
+defineScene('library-filtered', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await checkFilterValues(page);
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await getButton(page, 'Clear filters').waitFor();
+});
+
+defineScene('library-menu', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Photo frame').waitFor();
+});
+
+defineScene('library-sort-sheet', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await getButton(page, 'Sort: Newest').click();
+  await page.getByText('Oldest first').waitFor();
+});
+
+defineScene('library-selection', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await startSelection(page);
+});
+
+defineScene('library-set-category', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await startSelection(page);
+  await getButton(page, 'Set category').click();
+  await getButton(page, 'No category').waitFor();
+});
+
+defineScene('library-cards', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await showCards(page);
+});
+
+defineScene('library-cards-search', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await showCards(page);
+  await searchLibrary(page, 'patien');
+  await page.getByText(/\d+ match/).waitFor();
+});
+
+defineScene('library-cards-longest', async ({ page, app }) => {
+  await app.open();
+  await app.controls.addQuotes([{ text: 'Know thyself.' }, LONGEST_QUOTE]);
+  await showCards(page);
+});
+
+defineScene('library-cards-right-to-left', async ({ page, app }) => {
+  await app.open();
+  await app.controls.addQuotes([RIGHT_TO_LEFT_QUOTE]);
+  await showCards(page);
+});

@@ -1,0 +1,33 @@
+import type { Locator, Page } from '@playwright/test';
+import { MAX_LENGTH } from '../../src/constants/limits';
+
+function repeatToLength(text: string, length: number): string {
+  return text.repeat(Math.ceil(length / text.length)).slice(0, length);
+}
+
+/** Every field is at its limit. */
+export const LONGEST_QUOTE = {
+  text: repeatToLength(
+    'It was the best of times, it was the worst of times, it was the age of wisdom, it was the age of foolishness. ',
+    MAX_LENGTH.text,
+  ),
+  author: repeatToLength('Charles John Huffam Dickens ', MAX_LENGTH.author),
+  category: repeatToLength('Opening lines of novels ', MAX_LENGTH.category),
+  source: {
+    title: repeatToLength('A Tale of Two Cities ', MAX_LENGTH.sourceTitle),
+  },
+  isPinned: true,
+};
+
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function searchLibrary(page: Page, text: string): Promise<void> {
+  await page.getByRole('searchbox', { name: 'Search quotes' }).fill(text);
+}
+
+export async function showCards(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: 'Cards' }).click();
+  await page.getByTestId('current-card').waitFor();
+}

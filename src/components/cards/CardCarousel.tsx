@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { SPACING } from '../../constants/theme';
+import type { CardWindowState } from '../../hooks/useCardWindow';
+import { useSearchTerms } from '../../hooks/useSearchTerms';
+import { useSwipeGesture } from '../../hooks/useSwipeGesture';
+import { CardPager } from './CardPager';
+import { getStepWidth, SwipeCard } from './SwipeCard';
+
+interface CardCarouselProps {
+  cards: CardWindowState;
+  size: { width: number; height: number };
+}
+
+const CARD_GAP = 12;
+/** Below this height of the carousel, a card has no room for large type. */
+const MIN_REGULAR_HEIGHT = 420;
+
+/** The current card between its two neighbors, above the previous and next buttons. */
+export function CardCarousel({ cards, size }: CardCarouselProps): ReactElement {
+  const { position, index, totalCount, loadedQuery, getQuoteAt } = cards;
+  const windowWidth = useWindowDimensions().width;
+  const searchTerms = useSearchTerms(loadedQuery?.searchText ?? '');
+  // A single quote is its own neighbor, which stays off screen until a swipe.
+  const stepWidth =
+    totalCount === 1 ? windowWidth : getStepWidth(size.width, CARD_GAP);
+  const { gesture, scrollPosition, moveBy } = useSwipeGesture({
+    initialPosition: position,
+    stepWidth,
+    onMove: cards.moveTo,
+  });
+
+  function handleMoveBy(stepCount: number): void {
+    const quote = getQuoteAt(position + stepCount);
+    if (quote) {
+      AccessibilityInfo.announceForAccessibility(quote.text);
+    }
+    moveBy(stepCount);
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.cards}>
+          {[position - 1, position, position + 1].map(cardPosition => {
+            const quote = getQuoteAt(cardPosition);
+            return (
+              quote && (
+                <SwipeCard
+                  key={cardPosition}
+                  quote={quote}
+                  position={cardPosition}
+                  scrollPosition={scrollPosition}
+                  stepWidth={stepWidth}
+                  isCurrent={cardPosition === position}
+                  isCompact={size.height < MIN_REGULAR_HEIGHT}
+                  searchTerms={searchTerms}
+                />
+              )
+            );
+          })}
+        </View>
+      </GestureDetector>
+      <CardPager
+        index={index}
+        totalCount={totalCount}
+        onMoveBy={handleMoveBy}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flex: 1, marginTop: SPACING.sm },
+});

@@ -1,0 +1,111 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { Quote } from '../../types/quote';
+import type { SearchTerm } from '../../utils/searchQuery';
+import { Icon, type IconName } from '../common/Icon';
+import { GradientQuoteCard } from '../quote/GradientQuoteCard';
+import { FavoriteToggle, PinToggle } from '../quote/QuoteToggles';
+
+interface SwipeCardProps {
+  quote: Quote;
+  position: number;
+  scrollPosition: SharedValue<number>;
+  stepWidth: number;
+  isCurrent: boolean;
+  isCompact: boolean;
+  searchTerms: SearchTerm[] | undefined;
+}
+
+/** The space on each side of the current card, in which its neighbors show. */
+const CARD_MARGIN = 26;
+const NEIGHBOR_SHRINK_FRACTION = 0.08;
+
+/** A neighbor looks like the current card, but has no controls and is hidden from screen readers. */
+export const SwipeCard = memo(function SwipeCardContent({
+  quote,
+  position,
+  scrollPosition,
+  stepWidth,
+  isCurrent,
+  isCompact,
+  searchTerms,
+}: SwipeCardProps): ReactElement {
+  const navigation = useRootNavigation();
+  const animatedStyle = useAnimatedStyle(() => {
+    const offset = position - scrollPosition.get();
+    const distance = Math.min(Math.abs(offset), 1);
+    return {
+      transform: [
+        { translateX: offset * stepWidth },
+        { scale: 1 - distance * NEIGHBOR_SHRINK_FRACTION },
+      ],
+    };
+  });
+
+  function handlePress(): void {
+    // A touch that ends while the card is displaced was a swipe.
+    if (scrollPosition.get() === position) {
+      navigation.navigate('Detail', { quoteId: quote.id });
+    }
+  }
+
+  return (
+    <Animated.View
+      testID={isCurrent ? 'current-card' : 'neighbor-card'}
+      aria-hidden={!isCurrent}
+      style={[styles.card, animatedStyle]}
+    >
+      <GradientQuoteCard
+        quote={quote}
+        size="fill"
+        isCompact={isCompact}
+        searchTerms={searchTerms}
+        onPress={isCurrent ? handlePress : undefined}
+        actions={
+          isCurrent ? (
+            <>
+              <FavoriteToggle quote={quote} isOnGradient />
+              <PinToggle quote={quote} isOnGradient />
+            </>
+          ) : (
+            <>
+              <StateIcon name={quote.isFavorite ? 'heart' : 'heart-outline'} />
+              <StateIcon name={quote.isPinned ? 'pin' : 'pin-outline'} />
+            </>
+          )
+        }
+      />
+    </Animated.View>
+  );
+});
+
+/** Returns the `stepWidth` that leaves `gap` between the current card and a neighbor. */
+export function getStepWidth(containerWidth: number, gap: number): number {
+  const cardWidth = containerWidth - 2 * CARD_MARGIN;
+  return cardWidth * (1 - NEIGHBOR_SHRINK_FRACTION / 2) + gap;
+}
+
+function StateIcon({ name }: { name: IconName }): ReactElement {
+  return (
+    <View style={styles.icon}>
+      <Icon name={name} color="onGradient" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: CARD_MARGIN,
+    right: CARD_MARGIN,
+  },
+  icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
+});
