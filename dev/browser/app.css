@@ -22,6 +22,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field on the phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /*
  * react-native-safe-area-context reads the insets from the padding of an element that uses
  * env(safe-area-inset-*). A page cannot set those variables, so this sets the padding.

@@ -52,7 +52,7 @@ export function DuplicateSheet({
               {duplicate.author ?? UNKNOWN_AUTHOR_LABEL}
             </AppText>
             <AppText variant="caption" color="textMuted">
-              {`Added ${format(duplicate.createdAt, 'MMMM d, yyyy')}`}
+              {`Added ${format(duplicate.createdAt, 'd MMMM yyyy')}`}
             </AppText>
           </View>
         </View>

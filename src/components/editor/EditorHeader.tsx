@@ -9,8 +9,7 @@ import { ScreenHeader } from '../common/ScreenHeader';
 
 interface EditorHeaderProps {
   isEditing: boolean;
-  /** Absent until there is a form to save. */
-  onSave?: () => void;
+  onSave: () => void;
 }
 
 export function EditorHeader({
@@ -31,14 +30,12 @@ export function EditorHeader({
         )
       }
       trailing={
-        onSave && (
-          <Button
-            label="Save"
-            size="compact"
-            onPress={onSave}
-            style={styles.save}
-          />
-        )
+        <Button
+          label="Save"
+          size="compact"
+          onPress={onSave}
+          style={styles.save}
+        />
       }
     />
   );

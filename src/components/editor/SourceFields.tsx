@@ -3,12 +3,16 @@ import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { showErrorToast } from '../../context/toast';
 import { updateFormValues } from '../../hooks/editor/useQuoteForm';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { fillSource, getLibraryWork } from '../../services/editor/sources';
+import type { CatalogWork } from '../../types/catalog';
 import type { Facet } from '../../types/library';
+import { Button } from '../common/Button';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import type { SuggestingFieldsProps } from './AttributionFields';
 import { FieldRow } from './FieldRow';
+import { FindSourceSheet } from './FindSourceSheet';
 import { SourceTypeChips } from './SourceTypeChips';
 import { SourceSuggestions } from './Suggestions';
 
@@ -18,6 +22,7 @@ export function SourceFields({
   onActivate,
 }: SuggestingFieldsProps): ReactElement {
   const context = useServices();
+  const findSourceSheet = useDisclosure();
 
   function handleTitleChange(): void {
     updateFormValues(form, { externalRef: null });
@@ -32,9 +37,29 @@ export function SourceFields({
     onActivate(null);
   }
 
+  function selectCatalogWork(work: CatalogWork): void {
+    updateFormValues(form, {
+      ...fillSource(form.getValues(), work),
+      sourceType: work.type,
+    });
+    onActivate(null);
+    findSourceSheet.close();
+  }
+
   return (
     <View>
-      <SectionHeader title="Source" />
+      <SectionHeader
+        title="Source"
+        accessory={
+          <Button
+            label="Find source"
+            icon="magnify"
+            variant="text"
+            size="compact"
+            onPress={findSourceSheet.open}
+          />
+        }
+      />
       <SourceTypeChips form={form} />
       <RowGroup>
         <FieldRow
@@ -77,6 +102,14 @@ export function SourceFields({
           onFocus={() => onActivate(null)}
         />
       </RowGroup>
+      <FindSourceSheet
+        isOpen={findSourceSheet.isOpen}
+        onClose={findSourceSheet.close}
+        initialSearchText={
+          form.getValues('author').trim() || form.getValues('sourceTitle')
+        }
+        onSelect={selectCatalogWork}
+      />
     </View>
   );
 }

@@ -1,8 +1,16 @@
-import type { CatalogWork } from '../../types/catalog';
+import { BUNDLED_CATALOG } from '../../api/catalog/bundledCatalog';
+import type { CatalogSearchResult, CatalogWork } from '../../types/catalog';
 import type { Facet } from '../../types/library';
 import type { ServiceContext } from '../context';
 import { EMPTY_FILTER, searchQuotes } from '../readQuotes';
 import type { FormValues } from './formValues';
+
+export function searchCatalog(
+  context: ServiceContext,
+  searchText: string,
+): Promise<CatalogSearchResult> {
+  return (context.catalogClient ?? BUNDLED_CATALOG).searchWorks(searchText);
+}
 
 /** Returns the work behind a source facet, from its newest quote. Null once it has no quotes. */
 export async function getLibraryWork(
