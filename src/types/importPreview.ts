@@ -54,13 +54,15 @@ export interface ImportChoices {
   excludedBookKeys: ReadonlySet<string>;
 }
 
-/** The outcome of `ImportChoices`. The four counts partition the records of the included books. */
+/** The outcome of `ImportChoices`. The counts partition the records of the included books. */
 export interface ImportPlan {
   /** The records to save, in file order. */
   records: ImportRecord[];
   newCount: number;
-  /** Records with the text and author of a library quote, or of an earlier record. */
+  /** Records with the text and author of a library quote. */
   duplicateCount: number;
+  /** Records with the text and author of an earlier record in the file. */
+  repeatedCount: number;
   /** Records of a library file whose id is in the library. They are never saved. */
   identicalCount: number;
   previouslyImportedCount: number;

@@ -2,7 +2,9 @@ import type {
   ImportCandidate,
   ImportChoices,
   ImportPlan,
+  ImportPreview,
 } from '../../types/importPreview';
+import type { QuoteInput } from '../../types/quote';
 
 export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
   duplicatePolicy: 'skip',
@@ -26,9 +28,11 @@ export function planImport(
     records: [],
     newCount: 0,
     duplicateCount: 0,
+    repeatedCount: 0,
     identicalCount: 0,
     previouslyImportedCount: 0,
   };
+  const keepsDuplicates = choices.duplicatePolicy === 'keepBoth';
   const plannedKeys = new Set<string>();
   for (const candidate of candidates) {
     if (choices.excludedBookKeys.has(candidate.bookKey)) {
@@ -43,9 +47,12 @@ export function planImport(
     if (match === 'id') {
       plan.identicalCount += 1;
       isSaved = false;
-    } else if (match === 'text' || repeatsEarlierRecord) {
+    } else if (match === 'text') {
       plan.duplicateCount += 1;
-      isSaved = choices.duplicatePolicy === 'keepBoth';
+      isSaved = keepsDuplicates;
+    } else if (repeatsEarlierRecord) {
+      plan.repeatedCount += 1;
+      isSaved = keepsDuplicates;
     } else if (match === 'fingerprint') {
       plan.previouslyImportedCount += 1;
       isSaved = choices.includesPreviouslyImported;
@@ -58,4 +65,15 @@ export function planImport(
     }
   }
   return plan;
+}
+
+/** Returns the quote of a file that holds one quote and nothing else, otherwise null. */
+export function findSingleQuote({
+  candidates,
+  skipped,
+  extras,
+}: ImportPreview): QuoteInput | null {
+  const hasOnlyOneRecord =
+    candidates.length === 1 && skipped.length === 0 && extras === null;
+  return hasOnlyOneRecord ? candidates[0]?.record.input ?? null : null;
 }

@@ -11,7 +11,7 @@ export class UnreadableFileError extends ImportRefusedError {
   constructor() {
     super(
       "Epigraph couldn't open this file.",
-      'Save it to your phone, then choose it here.',
+      'Save it to your phone, then import it from Settings.',
     );
   }
 }

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { ImportRefusedError } from '../../formats/importErrors';
+import { getErrorMessage } from '../../utils/errors';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { ImportLayout } from './ImportLayout';
+
+interface FailureStepProps {
+  error: unknown;
+  /** True for a file from another app, which cannot be exchanged for a different one. */
+  isIncomingFile: boolean;
+  onOpenFile: () => void;
+  onDiscard: () => void;
+}
+
+export function FailureStep({
+  error,
+  isIncomingFile,
+  onOpenFile,
+  onDiscard,
+}: FailureStepProps): ReactElement {
+  const isRefusal = error instanceof ImportRefusedError;
+  return (
+    <ImportLayout>
+      <EmptyState
+        icon="file-alert-outline"
+        tone="danger"
+        title={isRefusal ? error.title : 'Couldn’t read this file'}
+        message={isRefusal ? error.hint : getErrorMessage(error)}
+      >
+        {!isIncomingFile && (
+          <Button label="Choose another file" onPress={onOpenFile} />
+        )}
+        {isIncomingFile && !isRefusal && (
+          <Button label="Retry" icon="refresh" onPress={onOpenFile} />
+        )}
+        {isIncomingFile && (
+          <Button label="Discard" variant="secondary" onPress={onDiscard} />
+        )}
+      </EmptyState>
+    </ImportLayout>
+  );
+}
