@@ -10,10 +10,16 @@ import { changeLibrary } from './changeLibrary';
 import type { ServiceContext } from './context';
 import { removeUnusedFiles } from './files';
 import { countAvailablePins } from './pinQuote';
+import {
+  readWidgetRoles,
+  restoreWidgetRoles,
+  type WidgetRoles,
+} from './widget/widgetRoles';
 
 /** Identifies one deletion, to undo it or to purge it. */
 export interface Deletion {
   quoteIds: string[];
+  widgetRoles: WidgetRoles;
 }
 
 export interface UndoResult {
@@ -32,7 +38,11 @@ export function deleteQuotes(
       quoteIds,
       context.clock.getTimestamp(),
     );
-    return { quoteIds };
+    const widgetRoles = await readWidgetRoles(
+      transaction,
+      context.clock.getLocalDate(),
+    );
+    return { quoteIds, widgetRoles };
   });
 }
 
@@ -51,6 +61,11 @@ export function undoDeletion(
       .slice(availablePinCount)
       .map(quote => quote.id);
     await updateQuoteFlags(transaction, unpinnedQuoteIds, { pinned_at: null });
+    await restoreWidgetRoles(
+      transaction,
+      deletion.widgetRoles,
+      restoredQuotes.map(quote => quote.id),
+    );
     return { unpinnedCount: unpinnedQuoteIds.length };
   });
 }
