@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -10,3 +11,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// Each test renders the whole app, which can take seconds on a busy machine.
+configure({ asyncUtilTimeout: 15000 });

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement } from 'react';
 import { MOTION_DURATION_MS } from '../../constants/theme';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
@@ -9,6 +9,8 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen } = props;
+  // The portal host renders all open sheets as one array, so keys must differ between sheets.
+  const sheetId = useId();
   // A new key for each opening, and null once the sheet has closed.
   const [panelKey, setPanelKey] = useState<number | null>(null);
   // While the sheet slides out, it keeps showing its last content.
@@ -35,7 +37,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   return (
     <Portal>
       <SheetPanel
-        key={panelKey}
+        key={`${sheetId}-${panelKey}`}
         {...(isOpen ? props : lastOpenProps.current)}
         isOpen={isOpen}
       />
