@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/common/AppText';
+import { View } from 'react-native';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
@@ -10,15 +9,15 @@ import { TabHeader } from '../components/common/TabHeader';
 import type { IconName } from '../components/common/Icon';
 import { ServiceRow } from '../components/remote/ServiceRow';
 import { AppearanceRow } from '../components/settings/AppearanceRow';
-import { SPACING } from '../constants/theme';
 import { useRootNavigation } from '../hooks/useRootNavigation';
+import { useWidgetSummary } from '../hooks/useWidget';
 import { SERVICE_KINDS } from '../types/remote';
 
 interface PageLink {
   route: 'WidgetSettings' | 'Export' | 'Import' | 'Privacy';
   icon: IconName;
   title: string;
-  subtitle: string | null;
+  subtitle?: string | null;
 }
 
 export function SettingsScreen(): ReactElement {
@@ -26,7 +25,7 @@ export function SettingsScreen(): ReactElement {
     route: 'WidgetSettings',
     icon: 'widgets-outline',
     title: 'Widget',
-    subtitle: null,
+    subtitle: useWidgetSummary(),
   };
   const libraryLinks: PageLink[] = [
     { route: 'Export', icon: 'tray-arrow-up', title: 'Export', subtitle: null },
@@ -70,9 +69,6 @@ export function SettingsScreen(): ReactElement {
             ))}
           </RowGroup>
         </View>
-        <AppText variant="caption" color="textMuted" style={styles.footnote}>
-          Epigraph has no account and collects nothing.
-        </AppText>
       </ScreenScrollView>
     </Screen>
   );
@@ -88,7 +84,3 @@ function PageRow({ route, ...rowProps }: PageLink): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { textAlign: 'center', marginTop: SPACING.sm },
-});

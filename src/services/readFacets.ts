@@ -9,9 +9,10 @@ import {
   createNameKey,
   createSourceKey,
 } from '../database/keys';
-import type { Facet, FacetKind, PageRange } from '../types/library';
+import type { Facet, FacetKind, PageRange, QuoteQuery } from '../types/library';
 import { parseSearchTerms } from '../utils/searchQuery';
 import type { ServiceContext } from './context';
+import { ALL_QUOTES_QUERY, EMPTY_FILTER } from './readQuotes';
 
 export interface FacetQuery {
   kind: FacetKind;
@@ -54,6 +55,28 @@ export function findFacet(
     facetName.kind,
     createFacetNameKey(facetName),
   );
+}
+
+/** Returns the query for the quotes of a facet. Those of a source are in page order. */
+export function createFacetQuoteQuery({ kind, key }: Facet): QuoteQuery {
+  switch (kind) {
+    case 'author':
+      return {
+        ...ALL_QUOTES_QUERY,
+        filter: { ...EMPTY_FILTER, authorKeys: [key] },
+      };
+    case 'category':
+      return {
+        ...ALL_QUOTES_QUERY,
+        filter: { ...EMPTY_FILTER, categoryKeys: [key] },
+      };
+    case 'source':
+      return {
+        ...ALL_QUOTES_QUERY,
+        filter: { ...EMPTY_FILTER, sourceKey: key },
+        sort: 'page',
+      };
+  }
 }
 
 function createFacetNameKey({ kind, name, author }: FacetName): string {
