@@ -31,6 +31,13 @@ export interface FrameParams {
   trigger: 'rotation' | 'menu';
 }
 
+export interface ImportParams {
+  /** A file from another app. Without it the screen starts by asking for a file. */
+  incomingShareId?: string;
+  /** Set by the screen while it holds no file, so that an incoming share can replace it. */
+  isIdle?: boolean;
+}
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Detail: { quoteId: string };
@@ -38,8 +45,7 @@ export type RootStackParamList = {
   FacetQuotes: { facet: Facet };
   ImageBuilder: { quoteId: string };
   Frame: FrameParams;
-  /** Without `incomingShareId` the screen starts by asking for a file. */
-  Import: { incomingShareId?: string } | undefined;
+  Import: ImportParams | undefined;
   Export: undefined;
   WidgetSettings: undefined;
   ServiceSettings: { service: ServiceKind };

@@ -13,6 +13,7 @@ import { ScreenHeader } from '../common/ScreenHeader';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { ExplainSheet } from '../explain/ExplainSheet';
 import { MiniPlayer } from '../listen/MiniPlayer';
+import { UseInWidgetRow } from '../widget/UseInWidgetRow';
 import { ActionTiles } from './ActionTiles';
 import { DetailQuote } from './DetailQuote';
 import { DetailToolbar } from './DetailToolbar';
@@ -58,6 +59,7 @@ export function QuoteDetail({
         <RowGroup>
           {source && <SourceRow source={source} author={quote.author} />}
           {source?.url ? <SourceUrlRow url={source.url} /> : null}
+          <UseInWidgetRow quote={quote} />
         </RowGroup>
         {notes !== null && <NotesCard notes={notes} />}
         <AppText variant="caption" color="textMuted" style={styles.date}>
