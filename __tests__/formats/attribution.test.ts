@@ -8,6 +8,8 @@ describe('a credit after a dash', () => {
     '«Life speeds by.» – Seneca',
     'Life speeds by. —Seneca',
     'Life speeds by. ~ Seneca',
+    'Life speeds by. -- Seneca',
+    'Life speeds by.--Seneca',
     'Life speeds by.\r\n\t-- Seneca\r\n',
     '“Life speeds by.”\n\n― Seneca',
   ])('%j is split', text => {
@@ -84,6 +86,9 @@ test.each([
   '“Where to?” — he asked.',
   '“Where to?” — Tom asked.',
   'Who came? — Nobody.',
+  '“Where to?” Tom asked',
+  '“Where to?” said Tom Sawyer',
+  'He said “go” to Tom Sawyer',
   '— Who is there?\n— Anna',
   '— Who is there? — Anna',
   'Buy these:\n- Milk',
@@ -95,6 +100,19 @@ test.each([
   '',
 ])('%j stays whole', text => {
   expect(splitAttribution(text)).toBeNull();
+});
+
+test.each([
+  '“Text.” Mark Twain',
+  '“Text.”\nMark Twain',
+  '“Text.” (Mark Twain)',
+  '"Text." by Mark Twain',
+])('the full name after the quotation in %j is its author', text => {
+  expect(splitAttribution(text)).toEqual({
+    text: 'Text.',
+    author: 'Mark Twain',
+    source: null,
+  });
 });
 
 describe('a block that a reading app appends', () => {

@@ -141,6 +141,18 @@ describe('a spreadsheet', () => {
     ).toMatchObject([{ text: 'I came, I saw' }, { text: 'Yes, we can' }]);
   });
 
+  test('a single column can have a title above its header', async () => {
+    expect(await importQuotes('My list,,\n,,\nQuote,,\nHi,,')).toMatchObject([
+      { text: 'Hi' },
+    ]);
+  });
+
+  test('tags can be a bracketed list', async () => {
+    expect(
+      await importQuotes(`Quote,Tags\nHi,"['life', 'work']"`),
+    ).toMatchObject([{ category: 'life', notes: 'Tags: work' }]);
+  });
+
   test('an ambiguous date is dropped and its quote is kept', async () => {
     const { records } = await importText('Quote,Date\nHi,01/02/2024');
 

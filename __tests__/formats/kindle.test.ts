@@ -279,6 +279,12 @@ describe('changed highlights', () => {
     ]);
   });
 
+  test('no-break spaces do not hide that a highlight was extended', async () => {
+    expect(
+      await importQuotes(createHighlight('10-11', 'I\u00A0went') + long),
+    ).toHaveLength(1);
+  });
+
   test('a shortened highlight replaces the earlier one', async () => {
     expect(await importQuotes(long + short)).toMatchObject([
       { text: 'I went' },

@@ -1,5 +1,6 @@
 import type { Source, SourceType } from '../types/quote';
 import { normalizeText } from './decodeText';
+import { endsLikeSentence, isName } from './text/credit';
 import {
   findDashCredit,
   isCompleteSentence,
@@ -8,6 +9,9 @@ import {
 import { removeEnclosingMarks } from './text/quotationMarks';
 import { findReaderCitation } from './text/readerCitations';
 
+const MAX_NAME_LENGTH = 80;
+const NAME_AFTER_QUOTATION =
+  /["”»]\s+(?:\(([^"”»,()\n]+)\)|(?:by )?([^"”»,()\n]+))$/;
 const MAX_URL_LENGTH = 2000;
 const TRAILING_URL = /(\n(?:[\w ]{1,30}: ?)?|\s)[<(]?(https?:\/\/[^\s<>]+)>?$/i;
 
@@ -37,7 +41,8 @@ export function splitAttribution(
   if (citation) {
     return createAttribution(citation, 'book', citation.url ?? url);
   }
-  const credited = findDashCredit(text, isCreditExpected);
+  const credited =
+    findDashCredit(text, isCreditExpected) ?? findNameAfterQuotation(text);
   if (credited) {
     return createAttribution(credited, url ? 'website' : 'other', url);
   }
@@ -73,6 +78,21 @@ function splitTrailingUrl(fullText: string): {
   const isParenthesized = matchedText.startsWith(`${separator}(`);
   const url = isParenthesized ? rawUrl.replace(/\)$/, '') : rawUrl;
   return { text, url, isUrlSeparate };
+}
+
+/** Without a dash, only a full name after a quotation in marks is a credit. */
+function findNameAfterQuotation(text: string): CreditedPassage | null {
+  const match = NAME_AFTER_QUOTATION.exec(text.slice(-MAX_NAME_LENGTH));
+  if (!match) {
+    return null;
+  }
+  const passage = text.slice(0, 1 - match[0].length);
+  const author = match[1] ?? match[2] ?? '';
+  const isFullName =
+    author.includes(' ') && isName(author) && !endsLikeSentence(author);
+  return isFullName && removeEnclosingMarks(passage) !== null
+    ? { passage, author, title: null, detail: null }
+    : null;
 }
 
 function createAttribution(

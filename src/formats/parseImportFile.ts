@@ -79,6 +79,7 @@ async function parseTextFile(
   { columnMapping, readsAsList }: ImportParseOptions,
   scheduler: ParseScheduler,
 ): Promise<ImportParseResult> {
+  await scheduler.runCheckpoint(0);
   if (readsAsList) {
     return parseList(text, scheduler);
   }

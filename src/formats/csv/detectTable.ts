@@ -4,6 +4,7 @@ import { readRowBatches, type CsvRow } from './readRows';
 
 const DELIMITERS = [',', ';', '\t'];
 const DETECTION_ROW_COUNT = 30;
+const MAX_TITLE_ROW_COUNT = 3;
 const SAMPLE_ROW_COUNT = 5;
 const MIN_REGULAR_ROW_SHARE = 0.6;
 const MAX_HEADER_CELL_LENGTH = 24;
@@ -22,14 +23,17 @@ export interface TableWithHeader extends Table {
 export function findTableWithHeader(sample: string): TableWithHeader | null {
   let bestTable: TableWithHeader | null = null;
   for (const delimiter of DELIMITERS) {
-    readFirstRows(sample, delimiter).forEach((firstRow, rowIndex) => {
+    readFirstRows(sample, delimiter).forEach((firstRow, rowIndex, rows) => {
       const names = firstRow.cells.map(normalizeHeader);
       const columns = findFieldColumns(names);
       const knownColumnCount = Object.keys(columns).length;
-      // Below the first row, a lone `quote` or `text` is more likely content than a header.
+      // Below other content, a lone `quote` or `text` is more likely content than a header.
+      const isBelowTitlesOnly =
+        rowIndex <= MAX_TITLE_ROW_COUNT &&
+        rows.slice(0, rowIndex).every(row => countFilledCells(row) === 1);
       const isHeader =
         (columns.text !== undefined || names.includes('bookid')) &&
-        knownColumnCount >= (rowIndex === 0 ? 1 : 2);
+        knownColumnCount >= (isBelowTitlesOnly ? 1 : 2);
       if (isHeader && knownColumnCount > (bestTable?.knownColumnCount ?? 0)) {
         bestTable = { delimiter, firstRow, knownColumnCount };
       }

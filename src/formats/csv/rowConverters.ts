@@ -84,7 +84,9 @@ function splitTags(cell: string): string[] {
   if (cell === '') {
     return [];
   }
-  const tags = cell.split(/[,;]/).map(tag => tag.trim());
+  // Scripts write a list of tags as `['a', 'b']`.
+  const tagList = cell.startsWith('[') ? cell.replace(/[[\]'"]/g, '') : cell;
+  const tags = tagList.split(/[,;]/).map(tag => tag.trim());
   return [...new Set(tags.filter(Boolean))];
 }
 

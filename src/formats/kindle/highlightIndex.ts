@@ -9,6 +9,8 @@ const MAX_CANDIDATE_COUNT = 64;
 
 export interface Highlight {
   clipping: Clipping;
+  /** The text with ordinary spaces for no-break spaces. */
+  comparableText: string;
   /** The later highlight that extended or shortened this one. */
   replacement: Highlight | null;
   notes: string[];

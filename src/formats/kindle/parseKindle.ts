@@ -103,18 +103,19 @@ function describeEmptyClipping({ metadata, hasLimitNotice }: Clipping): string {
 
 /** Indexes `clipping`, and marks the earlier highlights that it extends or shortens. */
 function addHighlight(clipping: Clipping, index: HighlightIndex): Highlight {
+  const text = clipping.text.replaceAll('\u00A0', ' ');
   const highlight: Highlight = {
     clipping,
+    comparableText: text,
     replacement: null,
     notes: [],
     replacedFingerprints: [],
   };
   index.findOverlapping(clipping).forEach(earlier => {
-    const earlierText = earlier.clipping.text;
+    const earlierText = earlier.comparableText;
     if (
       !earlier.replacement &&
-      (clipping.text.includes(earlierText) ||
-        earlierText.includes(clipping.text))
+      (text.includes(earlierText) || earlierText.includes(text))
     ) {
       earlier.replacement = highlight;
     }

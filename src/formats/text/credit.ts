@@ -15,7 +15,7 @@ const NON_NAME_PUNCTUATION = /[!?;…。！？“”]/;
 const ABBREVIATED_END = /(?:^|[\s.])(?:\p{Lu}|Jr|Sr|Anon)\.$/u;
 
 const CJK_TITLE = /^([^《『]*)[《『](.+)[》』]$/;
-const TITLE_BY_AUTHOR = /^(?:from )?([^,]+|["“].+["”]) by ([^,]+)$/;
+const TITLE_BY_AUTHOR = /^(?:from )?([^,]+|["“].+["”]) by ([^, ]+ [^,]+)$/;
 const PARENTHESIZED_TITLE = /^([^,(]+) \((.+)\)$/;
 const TRAILING_POSITION =
   /(?:^|,? \(?)((?:pp?\.|pages?|ch\.|chapter|loc\.|location) ?[\divxlc][\d\w–, -]{0,40})\)?$/i;

@@ -12,7 +12,7 @@ import { removeEnclosingMarks } from './quotationMarks';
 export const LEADING_DASH =
   /^[ \t]*(?:[—–―]{1,2}|-{1,3}|~)[ \t]*(?=[^\s—–―-])/m;
 /** A single hyphen needs a space or punctuation before it, or it is part of a word. */
-const INLINE_DASH = /[—–―]{1,2}|-{2,3}|\s[-~]|[.!?”"»]-/g;
+const INLINE_DASH = /[—–―]{1,2}|-{2,3}|[\s.!?”"»](?:-{1,3}|~)/g;
 const MAX_CREDIT_LENGTH = 400;
 const SENTENCE_END = /[.!?…。！？؟।]["”’'»」』)]?$/;
 const CJK_LETTER = /[\u3040-\u9FFF]/;
