@@ -69,6 +69,21 @@ test('a suggestion stays in place while it is pressed', async ({
   await expect(getField(page, 'Author')).toHaveValue('Henry David Thoreau');
 });
 
+test('Save and add another returns to the empty quote field', async ({
+  page,
+  app,
+}) => {
+  await app.open();
+  await openEditor(page);
+  await fillField(page, 'Quote', QUOTE_TEXT);
+
+  await pressButton(page, 'Save and add another');
+
+  await expect(getField(page, 'Quote')).toBeEmpty();
+  await expect(getField(page, 'Quote')).toBeFocused();
+  await expect(getField(page, 'Quote')).toBeInViewport({ ratio: 1 });
+});
+
 test('the Next key moves to the following field', async ({ page, app }) => {
   await app.open();
   await openEditor(page);

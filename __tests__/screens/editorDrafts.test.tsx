@@ -117,6 +117,39 @@ describe('drafts', () => {
   });
 });
 
+describe('a widget link', () => {
+  test('at launch it opens above the recovered draft', async () => {
+    await renderApp({
+      quotes: [{ text: TEXT }],
+      prepare: (context, [quoteId]) => {
+        context.linkService.initialUrl = `epigraph://quote/${quoteId}`;
+        return storeTextDraft(context, 'Unfinished');
+      },
+    });
+    await screen.findByRole('button', { name: 'Edit' });
+
+    await pressControl('Back');
+
+    await expectFieldValue('Quote', 'Unfinished');
+  });
+
+  test('during the confirmation it does not stop Discard from closing the Editor', async () => {
+    const { dependencies, quoteIds } = await renderNewQuote({
+      quotes: [{ text: TEXT }],
+    });
+    await fillFields({ Quote: 'Unfinished' });
+    await pressControl('Cancel');
+    await act(async () =>
+      dependencies.linkService.sendUrl(`epigraph://quote/${quoteIds[0]}`),
+    );
+
+    await pressControl('Discard');
+    await pressControl('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Library' })).toBeVisible();
+  });
+});
+
 describe('text from another app', () => {
   test('it is split as Paste splits it, and the split can be undone', async () => {
     await renderSharedText();

@@ -1,10 +1,12 @@
 import { findNewDuplicate } from '../../src/services/editor/duplicates';
+import { loadEditorSession } from '../../src/services/editor/editorSession';
 import {
   EMPTY_FORM_VALUES,
   findFormErrors,
   toQuoteInput,
 } from '../../src/services/editor/formValues';
 import { pasteText, revertSplit } from '../../src/services/editor/paste';
+import { createQuoteInput } from '../../src/services/quoteInput';
 import { getQuote } from '../../src/services/readQuotes';
 import { addQuote, openTestContext } from '../support/testContext';
 
@@ -90,6 +92,29 @@ test('revertSplit keeps the fields edited after the split', () => {
   expect(revertSplit({ ...values, ...edits }, split)).toEqual(
     createValues({ text: CREDITED_TEXT, ...edits }),
   );
+});
+
+describe('loadEditorSession', () => {
+  test('an imported quote over the limit opens uncut', async () => {
+    const text = 'a'.repeat(3000);
+
+    const session = await loadEditorSession(await openTestContext(), 'route', {
+      initialInput: createQuoteInput({ text }),
+    });
+
+    expect(session).toMatchObject({
+      origin: 'import',
+      initialValues: { text },
+    });
+  });
+
+  test('a missing quote without a draft has no session', async () => {
+    const session = await loadEditorSession(await openTestContext(), 'route', {
+      quoteId: 'missing',
+    });
+
+    expect(session).toBeNull();
+  });
 });
 
 test('editing only the notes of an accepted duplicate reports no new one', async () => {

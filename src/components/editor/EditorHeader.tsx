@@ -42,5 +42,5 @@ export function EditorHeader({
 }
 
 const styles = StyleSheet.create({
-  save: { marginRight: SPACING.sm },
+  save: { marginRight: SPACING.sm, paddingHorizontal: 20 },
 });

@@ -6,7 +6,7 @@ import type { QuoteForm } from '../../hooks/editor/useQuoteForm';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import { AppTextInput, type AppTextInputProps } from '../common/AppTextInput';
-import { FieldError } from '../common/FieldError';
+import { RowError } from './RowError';
 
 export type RowFieldName =
   | 'author'
@@ -72,7 +72,7 @@ export function FieldRow({
           style={[styles.input, !isLargeText && styles.rowInput]}
         />
       </View>
-      <FieldError message={fieldState.error?.message} />
+      <RowError message={fieldState.error?.message} />
       {children}
     </View>
   );

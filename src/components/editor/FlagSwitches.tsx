@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useCanPin } from '../../hooks/editor/useCanPin';
 import type { QuoteForm } from '../../hooks/editor/useQuoteForm';
 import { PinLimitError } from '../../services/pinQuote';
-import { FieldError } from '../common/FieldError';
 import { RowGroup } from '../common/RowGroup';
 import { SwitchRow } from '../common/SwitchRow';
+import { RowError } from './RowError';
 
 interface FlagSwitchesProps {
   form: QuoteForm;
@@ -43,7 +43,7 @@ export function FlagSwitches({
           isOn={pinned.field.value}
           onChange={handlePinnedChange}
         />
-        <FieldError message={pinned.fieldState.error?.message} />
+        <RowError message={pinned.fieldState.error?.message} />
       </View>
     </RowGroup>
   );

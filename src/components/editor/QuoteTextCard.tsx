@@ -67,7 +67,7 @@ export function QuoteTextCard({
       {undoSplit && (
         <EditorNotice
           icon="auto-fix"
-          message="Moved the credit into the fields below."
+          message="Credit filled in below."
           action={
             <Button
               label="Undo split"

@@ -1,6 +1,7 @@
 import {
   StackActions,
   usePreventRemove,
+  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
@@ -27,6 +28,7 @@ export function useEditorExit({
   onDiscard,
 }: EditorExitOptions): EditorExit {
   const navigation = useRootNavigation();
+  const route = useRoute();
   const requestConfirmation = useConfirmation();
   // Dispatched from an effect, because `usePreventRemove` is lifted only by a render.
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
@@ -50,12 +52,15 @@ export function useEditorExit({
 
   useEffect(() => {
     if (exitAction) {
-      navigation.dispatch(exitAction);
+      // With a `target`, the action applies to this route even if a link has opened a screen above it.
+      navigation.dispatch({ ...exitAction, target: navigation.getState().key });
     }
   }, [exitAction, navigation]);
 
   function exitToDetail(quoteId: string): void {
-    const { name, params = {} } = navigation.getState().routes.at(-2) ?? {};
+    const { routes } = navigation.getState();
+    const routeIndex = routes.findIndex(({ key }) => key === route.key);
+    const { name, params = {} } = routes[routeIndex - 1] ?? {};
     const isAboveDetail =
       name === 'Detail' && 'quoteId' in params && params.quoteId === quoteId;
     setExitAction(
