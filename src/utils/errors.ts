@@ -8,7 +8,7 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof UserFacingError) {
     return error.message;
   }
-  if (error instanceof Error && DISK_FULL_PATTERN.test(error.message)) {
+  if (DISK_FULL_PATTERN.test(String(error))) {
     return 'Your phone is out of storage. Free some space and try again.';
   }
   return 'Something went wrong. Please try again.';
