@@ -14,7 +14,8 @@ const deepLinkSchema = z.union([
     .string()
     .startsWith(QUOTE_URL_PREFIX)
     .transform(url => url.slice(QUOTE_URL_PREFIX.length))
-    .pipe(z.guid())
+    // A quote from a library file keeps its id, which need not be a UUID.
+    .pipe(z.string().regex(/^[^/?#]+$/))
     .transform((quoteId): DeepLink => ({ routeName: 'Detail', quoteId })),
 ]);
 
