@@ -173,6 +173,7 @@ async function prepareQuoteRows(
     pinned_at: quote.pinnedAt,
     created_at: quote.createdAt,
     updated_at: quote.updatedAt,
+    stored_at: timestamp,
     text_key: createTextKey(quote.text),
     author_key: createAuthorKey(quote.author),
     title_key: quote.source?.title ? createNameKey(quote.source.title) : null,

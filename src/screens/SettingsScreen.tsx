@@ -9,6 +9,7 @@ import { TabHeader } from '../components/common/TabHeader';
 import type { IconName } from '../components/common/Icon';
 import { ServiceRow } from '../components/remote/ServiceRow';
 import { AppearanceRow } from '../components/settings/AppearanceRow';
+import { useLastExportSummary } from '../hooks/useBackupStatus';
 import { useRootNavigation } from '../hooks/useRootNavigation';
 import { useWidgetSummary } from '../hooks/useWidget';
 import { SERVICE_KINDS } from '../types/remote';
@@ -28,7 +29,12 @@ export function SettingsScreen(): ReactElement {
     subtitle: useWidgetSummary(),
   };
   const libraryLinks: PageLink[] = [
-    { route: 'Export', icon: 'tray-arrow-up', title: 'Export', subtitle: null },
+    {
+      route: 'Export',
+      icon: 'tray-arrow-up',
+      title: 'Export',
+      subtitle: useLastExportSummary(),
+    },
     {
       route: 'Import',
       icon: 'tray-arrow-down',

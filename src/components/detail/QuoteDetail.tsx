@@ -13,6 +13,7 @@ import { ScreenHeader } from '../common/ScreenHeader';
 import { ScreenScrollView } from '../common/ScreenScrollView';
 import { ExplainSheet } from '../explain/ExplainSheet';
 import { MiniPlayer } from '../listen/MiniPlayer';
+import { ShareQuoteSheet } from '../share/ShareQuoteSheet';
 import { UseInWidgetRow } from '../widget/UseInWidgetRow';
 import { ActionTiles } from './ActionTiles';
 import { DetailQuote } from './DetailQuote';
@@ -32,6 +33,7 @@ export function QuoteDetail({
   const navigation = useRootNavigation();
   const playback = useQuoteAudio(quote);
   const explainSheet = useDisclosure();
+  const shareSheet = useDisclosure();
   const { source, notes } = quote;
   return (
     <Screen footer={<MiniPlayer playback={playback} />}>
@@ -54,6 +56,11 @@ export function QuoteDetail({
               onPress: () =>
                 navigation.navigate('ImageBuilder', { quoteId: quote.id }),
             },
+            {
+              label: 'Share',
+              icon: 'share-variant-outline',
+              onPress: shareSheet.open,
+            },
           ]}
         />
         <RowGroup>
@@ -70,6 +77,11 @@ export function QuoteDetail({
         quote={quote}
         isOpen={explainSheet.isOpen}
         onClose={explainSheet.close}
+      />
+      <ShareQuoteSheet
+        quote={quote}
+        isOpen={shareSheet.isOpen}
+        onClose={shareSheet.close}
       />
     </Screen>
   );

@@ -17,7 +17,7 @@ export const LIBRARY_MIGRATION: string[] = [
   ) STRICT, WITHOUT ROWID`,
 
   `CREATE TABLE quote (
-    row_id INTEGER PRIMARY KEY,
+    row_id INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
     text TEXT NOT NULL,
     author TEXT,
@@ -29,6 +29,7 @@ export const LIBRARY_MIGRATION: string[] = [
     pinned_at INTEGER,
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
+    stored_at INTEGER NOT NULL,
     deleted_at INTEGER,
     text_key TEXT NOT NULL,
     author_key TEXT NOT NULL,

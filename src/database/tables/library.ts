@@ -2,6 +2,7 @@ import type { Generated, GeneratedAlways } from 'kysely';
 import type { SourceType } from '../../types/quote';
 
 export interface QuoteTable {
+  /** Never reused, so a higher value means that the quote was stored later. */
   row_id: Generated<number>;
   id: string;
   text: string;
@@ -14,6 +15,8 @@ export interface QuoteTable {
   pinned_at: number | null;
   created_at: number;
   updated_at: number;
+  /** When the row was last written in full. An imported quote has an earlier `created_at`. */
+  stored_at: number;
   /** Set while a deleted quote can still be restored. */
   deleted_at: number | null;
   text_key: string;
