@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { MAX_LENGTH } from '../../src/constants/limits';
+import type { PreviewApp } from './previewApp';
 
 function repeatToLength(text: string, length: number): string {
   return text.repeat(Math.ceil(length / text.length)).slice(0, length);
@@ -30,4 +31,26 @@ export async function searchLibrary(page: Page, text: string): Promise<void> {
 export async function showCards(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'Cards' }).click();
   await page.getByTestId('current-card').waitFor();
+}
+
+/** Adds "Quote 1" to "Quote <count>", the first as the newest. */
+export async function addNumberedQuotes(
+  app: PreviewApp,
+  count: number,
+): Promise<void> {
+  await app.controls.addQuotes(
+    Array.from({ length: count }, (_, index) => ({
+      text: `Quote ${count - index}`,
+    })),
+  );
+}
+
+export async function getBox(
+  locator: Locator,
+): Promise<{ x: number; y: number; width: number; height: number }> {
+  const box = await locator.boundingBox();
+  if (box === null) {
+    throw new Error(`${locator} has no bounding box.`);
+  }
+  return box;
 }

@@ -18,7 +18,7 @@ export interface FilterSection {
 }
 
 /** Few enough that the authors and the categories both fit on a phone. */
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 4;
 const ADDED_ROW_COUNT = 40;
 
 /** The values of one kind, the most quoted first. Without a search, `appliedFacets` precede the rest. */

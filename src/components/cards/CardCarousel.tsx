@@ -11,7 +11,7 @@ import type { CardWindowState } from '../../hooks/useCardWindow';
 import { useSearchTerms } from '../../hooks/useSearchTerms';
 import { useSwipeGesture } from '../../hooks/useSwipeGesture';
 import { CardPager } from './CardPager';
-import { getStepWidth, SwipeCard } from './SwipeCard';
+import { NEIGHBOR_SHRINK_FRACTION, SwipeCard } from './SwipeCard';
 
 interface CardCarouselProps {
   cards: CardWindowState;
@@ -19,6 +19,10 @@ interface CardCarouselProps {
 }
 
 const CARD_GAP = 12;
+/** The space on each side of the current card, in which its neighbors show. */
+const CARD_MARGIN = 26;
+const MAX_CARD_WIDTH = 500;
+const MAX_CARD_HEIGHT = 700;
 /** Below this height of the carousel, a card has no room for large type. */
 const MIN_REGULAR_HEIGHT = 420;
 
@@ -27,9 +31,12 @@ export function CardCarousel({ cards, size }: CardCarouselProps): ReactElement {
   const { position, index, totalCount, loadedQuery, getQuoteAt } = cards;
   const windowWidth = useWindowDimensions().width;
   const searchTerms = useSearchTerms(loadedQuery?.searchText ?? '');
+  const cardWidth = Math.min(size.width - 2 * CARD_MARGIN, MAX_CARD_WIDTH);
   // A single quote is its own neighbor, which stays off screen until a swipe.
   const stepWidth =
-    totalCount === 1 ? windowWidth : getStepWidth(size.width, CARD_GAP);
+    totalCount === 1
+      ? windowWidth
+      : cardWidth * (1 - NEIGHBOR_SHRINK_FRACTION / 2) + CARD_GAP;
   const { gesture, scrollPosition, moveBy } = useSwipeGesture({
     initialPosition: position,
     stepWidth,
@@ -47,24 +54,26 @@ export function CardCarousel({ cards, size }: CardCarouselProps): ReactElement {
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.cards}>
-          {[position - 1, position, position + 1].map(cardPosition => {
-            const quote = getQuoteAt(cardPosition);
-            return (
-              quote && (
-                <SwipeCard
-                  key={cardPosition}
-                  quote={quote}
-                  position={cardPosition}
-                  scrollPosition={scrollPosition}
-                  stepWidth={stepWidth}
-                  isCurrent={cardPosition === position}
-                  isCompact={size.height < MIN_REGULAR_HEIGHT}
-                  searchTerms={searchTerms}
-                />
-              )
-            );
-          })}
+        <View collapsable={false} style={styles.swipeArea}>
+          <View style={[styles.cards, { width: cardWidth }]}>
+            {[position - 1, position, position + 1].map(cardPosition => {
+              const quote = getQuoteAt(cardPosition);
+              return (
+                quote && (
+                  <SwipeCard
+                    key={cardPosition}
+                    quote={quote}
+                    position={cardPosition}
+                    scrollPosition={scrollPosition}
+                    stepWidth={stepWidth}
+                    isCurrent={cardPosition === position}
+                    isCompact={size.height < MIN_REGULAR_HEIGHT}
+                    searchTerms={searchTerms}
+                  />
+                )
+              );
+            })}
+          </View>
         </View>
       </GestureDetector>
       <CardPager
@@ -77,5 +86,11 @@ export function CardCarousel({ cards, size }: CardCarouselProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cards: { flex: 1, marginTop: SPACING.sm },
+  swipeArea: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: SPACING.xs,
+  },
+  cards: { flex: 1, maxHeight: MAX_CARD_HEIGHT },
 });

@@ -22,9 +22,7 @@ interface SwipeCardProps {
   searchTerms: SearchTerm[] | undefined;
 }
 
-/** The space on each side of the current card, in which its neighbors show. */
-const CARD_MARGIN = 26;
-const NEIGHBOR_SHRINK_FRACTION = 0.08;
+export const NEIGHBOR_SHRINK_FRACTION = 0.08;
 
 /** A neighbor looks like the current card, but has no controls and is hidden from screen readers. */
 export const SwipeCard = memo(function SwipeCardContent({
@@ -59,7 +57,7 @@ export const SwipeCard = memo(function SwipeCardContent({
     <Animated.View
       testID={isCurrent ? 'current-card' : 'neighbor-card'}
       aria-hidden={!isCurrent}
-      style={[styles.card, animatedStyle]}
+      style={[StyleSheet.absoluteFill, animatedStyle]}
     >
       <GradientQuoteCard
         quote={quote}
@@ -85,12 +83,6 @@ export const SwipeCard = memo(function SwipeCardContent({
   );
 });
 
-/** Returns the `stepWidth` that leaves `gap` between the current card and a neighbor. */
-export function getStepWidth(containerWidth: number, gap: number): number {
-  const cardWidth = containerWidth - 2 * CARD_MARGIN;
-  return cardWidth * (1 - NEIGHBOR_SHRINK_FRACTION / 2) + gap;
-}
-
 function StateIcon({ name }: { name: IconName }): ReactElement {
   return (
     <View style={styles.icon}>
@@ -100,12 +92,5 @@ function StateIcon({ name }: { name: IconName }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: CARD_MARGIN,
-    right: CARD_MARGIN,
-  },
   icon: { width: MIN_TOUCH_SIZE, alignItems: 'center' },
 });

@@ -24,6 +24,7 @@ import {
 import type { QuoteQuery } from '../../types/library';
 import { QuoteCardsView } from '../cards/QuoteCardsView';
 import { TabHeader } from '../common/TabHeader';
+import { ExportReminder } from '../export/ExportReminder';
 import { FilterBar } from '../filter/FilterBar';
 import { QuoteListView } from '../quote/QuoteListView';
 import {
@@ -110,6 +111,7 @@ export function LibraryContent(): ReactElement {
       loadedQuery.searchText === '' && !isFilterActive(loadedQuery.filter);
     return (
       <>
+        {isWholeLibrary && <ExportReminder />}
         {isWholeLibrary && <PinnedSection isDisabled={selection.isActive} />}
         {renderResultsHeader(totalCount, loadedQuery)}
       </>

@@ -39,5 +39,9 @@ export function ViewControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', marginRight: -SPACING.sm },
+  controls: {
+    flexDirection: 'row',
+    marginRight: -SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
 });

@@ -1,11 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { UNKNOWN_AUTHOR_LABEL } from '../../constants/labels';
 import {
   COMPACT_FONT_SCALE,
@@ -21,6 +15,7 @@ import { AppText } from '../common/AppText';
 import { GradientFill } from '../common/GradientFill';
 import { Touchable } from '../common/Touchable';
 import { HighlightedText, markMatches } from '../search/HighlightedText';
+import { CardScrollView } from './CardScrollView';
 import { QuoteMark } from './QuoteMark';
 import { QuoteText } from './QuoteText';
 
@@ -79,15 +74,7 @@ export function GradientQuoteCard({
     <View style={[styles.card, size === 'fill' && styles.fill, style]}>
       <GradientFill gradient={getQuoteGradient(quote.id)} />
       {size === 'fill' ? (
-        <ScrollView
-          key={quote.id}
-          alwaysBounceVertical={false}
-          indicatorStyle="white"
-          persistentScrollbar
-          contentContainerStyle={styles.scrollContent}
-        >
-          {body}
-        </ScrollView>
+        <CardScrollView key={quote.id}>{body}</CardScrollView>
       ) : (
         body
       )}
@@ -127,7 +114,6 @@ export function GradientQuoteCard({
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.sheet, overflow: 'hidden' },
   fill: { flex: 1 },
-  scrollContent: { flexGrow: 1 },
   body: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -149,7 +135,7 @@ const styles = StyleSheet.create({
   compactFooter: {
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
-    paddingTop: SPACING.xs,
+    paddingTop: 6,
     paddingBottom: SPACING.sm,
   },
   attribution: { textAlign: 'left' },

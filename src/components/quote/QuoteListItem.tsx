@@ -28,7 +28,7 @@ export const QuoteListItem = memo(function QuoteListItemContent({
 }: QuoteListItemProps): ReactElement {
   const onPress = isSelecting ? onToggleSelection : onOpen;
   return (
-    <View style={styles.item}>
+    <View testID="quote-row" style={styles.item}>
       <QuoteRow
         quote={quote}
         tagLabel={tagLabel}

@@ -92,7 +92,7 @@ export function SelectionBar({
       style={[
         styles.bar,
         {
-          backgroundColor: colors.surface,
+          backgroundColor: colors.surfaceRaised,
           borderColor: colors.border,
           marginBottom: bottomInset + SPACING.sm,
         },
