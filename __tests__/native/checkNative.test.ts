@@ -234,33 +234,31 @@ describe('contracts', () => {
   );
 });
 
-describe('syntax', () => {
-  test.each([
+test('the syntax check names each malformed file and exits with status 1', () => {
+  const edits = [
     [`${KOTLIN}/MainActivity.kt`, 'ReactActivity() {', 'ReactActivity( {'],
     ['ios/Epigraph/SceneDelegate.swift', 'else { return }', 'else { return'],
     [`${ANDROID}/AndroidManifest.xml`, '</activity>', ''],
     ['ios/Epigraph/Info.plist', '</array>', ''],
     [XCODE_PROJECT, 'objects = {', 'objects = '],
-  ])(
-    'exits with status 1 for a malformed %s',
-    (filePath, pattern, replacement) => {
-      replaceInFile(filePath, pattern, replacement);
+  ];
+  edits.forEach(edit => replaceInFile(...edit));
 
-      // Jest cannot load the WebAssembly grammars, so the check runs as a command.
-      const { status, stdout } = spawnSync(
-        process.execPath,
-        [
-          require.resolve('tsx/cli'),
-          path.join(PROJECT_ROOT, 'scripts/checkNative.ts'),
-          'syntax',
-        ],
-        { cwd: copyRoot, encoding: 'utf8' },
-      );
-
-      expect(stdout).toContain(filePath);
-      expect(status).toBe(1);
-    },
+  // Jest cannot load the WebAssembly grammars, so the check runs as a command.
+  const { status, stdout } = spawnSync(
+    process.execPath,
+    [
+      require.resolve('tsx/cli'),
+      path.join(PROJECT_ROOT, 'scripts/checkNative.ts'),
+      'syntax',
+    ],
+    { cwd: copyRoot, encoding: 'utf8' },
   );
+
+  expect(stdout.match(/(?<=^ +)\S+(?=: )/gm)).toEqual(
+    expect.arrayContaining(edits.map(([filePath]) => filePath)),
+  );
+  expect(status).toBe(1);
 });
 
 describe('bundles', () => {
