@@ -4,6 +4,8 @@ export const PHOTOS_MIGRATION: string[] = [
     url TEXT NOT NULL,
     photographer TEXT NOT NULL,
     photographer_link TEXT NOT NULL,
-    fetched_at INTEGER NOT NULL
+    server_address TEXT NOT NULL,
+    fetched_at INTEGER NOT NULL,
+    use_order INTEGER
   ) STRICT`,
 ];

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { useServices } from '../../context/ServicesContext';
+
+export function useKeepAwake(isEnabled: boolean): void {
+  const { keepAwake } = useServices();
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    keepAwake.setEnabled(true);
+    return () => keepAwake.setEnabled(false);
+  }, [keepAwake, isEnabled]);
+}
