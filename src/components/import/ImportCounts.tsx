@@ -37,12 +37,6 @@ export function ImportCounts({
         value={plan.duplicateCount + plan.identicalCount}
         label="already here"
       />
-      {plan.repeatedCount > 0 && (
-        <Count value={plan.repeatedCount} label="repeated" />
-      )}
-      {plan.previouslyImportedCount > 0 && (
-        <Count value={plan.previouslyImportedCount} label="imported before" />
-      )}
       <Count
         value={skippedCount}
         label="left out"
@@ -89,8 +83,13 @@ function Count({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  count: { flexGrow: 1, alignItems: 'center', paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  count: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    padding: SPACING.xs,
+  },
   stackedCount: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   label: { flexDirection: 'row', flexShrink: 1, alignItems: 'center' },
 });

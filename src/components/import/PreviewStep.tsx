@@ -54,12 +54,6 @@ export function PreviewStep({
 
   const options = (
     <>
-      <ImportOptions
-        plan={plan}
-        choices={choices}
-        isSingleQuote={singleQuote !== null}
-        onChange={updateChoices}
-      />
       {(hasBookChoice || onChangeColumns) && (
         <RowGroup>
           {hasBookChoice && (
@@ -79,6 +73,12 @@ export function PreviewStep({
           )}
         </RowGroup>
       )}
+      <ImportOptions
+        plan={plan}
+        choices={choices}
+        isSingleQuote={singleQuote !== null}
+        onChange={updateChoices}
+      />
     </>
   );
 

@@ -20,7 +20,7 @@ export function ReadingStep({
       <EmptyState
         icon="file-search-outline"
         title="Reading your file…"
-        message="You’ll see a preview before anything is added."
+        message="Nothing is added until you save."
       >
         <ProgressBar label="Reading" fraction={fraction} />
         <Button

@@ -12,7 +12,7 @@ export const IMPORT_GUIDES: ImportGuide[] = [
   {
     name: 'Kindle',
     icon: 'book-open-page-variant-outline',
-    summary: 'Highlights and notes from My Clippings.txt',
+    summary: 'Your My Clippings.txt file',
     steps: [
       'Connect your Kindle to a computer with its USB cable.',
       'Open the Kindle’s documents folder and find My Clippings.txt.',
@@ -45,7 +45,7 @@ export const IMPORT_GUIDES: ImportGuide[] = [
   {
     name: 'Spreadsheet',
     icon: 'table-large',
-    summary: 'A CSV file with one quote in each row',
+    summary: 'A CSV with one quote in each row',
     steps: [
       'Put the quotes in one column. Author, Category, Source and Notes can each have their own.',
       'Save or download the sheet as CSV. In Excel, pick “CSV UTF-8”.',
@@ -56,7 +56,7 @@ export const IMPORT_GUIDES: ImportGuide[] = [
   {
     name: 'Text list',
     icon: 'format-list-text',
-    summary: 'Quotes from a notes app or QuoteUnquote',
+    summary: 'From a notes app or QuoteUnquote',
     steps: [
       'Leave a blank line between quotes, or put one on each line.',
       'Add the author after a dash: Know thyself. — Socrates',
@@ -67,7 +67,7 @@ export const IMPORT_GUIDES: ImportGuide[] = [
   {
     name: 'Epigraph',
     icon: 'backup-restore',
-    summary: 'A backup, or a quote that someone shared',
+    summary: 'A backup or a shared quote',
     steps: [
       'On your other phone, open Settings and export the library as JSON.',
       'Send the file to this phone, then choose it here.',

@@ -3,7 +3,7 @@ import type {
   ProgressRange,
 } from '../../formats/parseScheduler';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1000;
 
 /** Calls `visitBatch` for consecutive slices of `items`, with a checkpoint before each. */
 export async function visitBatches<Item>(
