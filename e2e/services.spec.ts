@@ -1,10 +1,7 @@
 import { startScriptedServer } from '../__tests__/support/scriptedServer';
 import { expect, test } from './support/fixtures';
-import {
-  openQuoteDetail,
-  openSettingsPage,
-  pressButton,
-} from './support/serviceSteps';
+import { pressButton } from './support/editorSteps';
+import { openQuoteDetail, openSettingsPage } from './support/serviceSteps';
 
 test('plays the synthesized audio to its end', async ({ page, app }) => {
   await openQuoteDetail(page, app);

@@ -128,7 +128,7 @@ test('keeps the typed text when the keystore fails', async () => {
   await pressControl('Save');
 
   expect(
-    await screen.findByText(/^Couldn't open this phone's secure storage/),
+    await screen.findByText(/^Couldn’t open this phone’s secure storage/),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('API key')).toHaveDisplayValue(TEST_KEYS.photo);
 });

@@ -214,6 +214,26 @@ describe('testService', () => {
     },
   );
 
+  test('withdraws the working status when a later test fails', async () => {
+    await testService(context, 'ai', form);
+    server.setFailure('notFound');
+
+    await expect(testService(context, 'ai', form)).rejects.toMatchObject({
+      kind: 'notFound',
+    });
+    expect(await getKeyStatus('ai')).toBe('untested');
+  });
+
+  test('keeps the working status when a test is made offline', async () => {
+    await testService(context, 'ai', form);
+    context.networkMonitor.setOffline(true);
+
+    await expect(testService(context, 'ai', form)).rejects.toMatchObject({
+      kind: 'offline',
+    });
+    expect(await getKeyStatus('ai')).toBe('working');
+  });
+
   test('tests a typed key without changing the saved one', async () => {
     await expect(
       testService(context, 'ai', { ...form, key: 'wrong' }),

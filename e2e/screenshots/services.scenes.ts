@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
-import {
-  openQuoteDetail,
-  openSettingsPage,
-  pressButton,
-} from '../support/serviceSteps';
+import { pressButton } from '../support/editorSteps';
+import { openQuoteDetail, openSettingsPage } from '../support/serviceSteps';
 import { defineScene } from './defineScene';
 
 async function generateExplanation(page: Page): Promise<void> {
@@ -29,6 +26,20 @@ defineScene('explain', async ({ page, app }) => {
   await openQuoteDetail(page, app);
   await app.controls.installTestKeys();
   await generateExplanation(page);
+});
+
+defineScene('explain-outdated', async ({ page, app }) => {
+  await openQuoteDetail(page, app);
+  await app.controls.installTestKeys();
+  await generateExplanation(page);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Edit');
+  await page
+    .getByRole('textbox', { name: 'Quote', exact: true })
+    .fill('There are more things likely to frighten us than to crush us.');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Explain');
+  await page.getByText('Outdated').waitFor();
 });
 
 defineScene('explain-offline', async ({ page, app }) => {
@@ -126,6 +137,15 @@ defineScene('service-settings-models', async ({ page, app }) => {
   await openSettingsPage(page, 'AI explanations');
   await pressButton(page, 'Choose a model');
   await page.getByRole('radio', { checked: true }).waitFor();
+});
+
+defineScene('service-settings-models-failed', async ({ page, app }) => {
+  await app.open();
+  await app.controls.installTestKeys();
+  await app.controls.setServiceFailure('notFound');
+  await openSettingsPage(page, 'AI explanations');
+  await pressButton(page, 'Choose a model');
+  await page.getByText('type the name instead').waitFor();
 });
 
 defineScene('privacy', async ({ page, app }) => {

@@ -3,10 +3,6 @@ import type { PreviewApp } from './previewApp';
 
 const QUOTE_TEXT = 'We suffer more often in imagination than in reality.';
 
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Launches the app with one quote, and opens it. */
 export async function openQuoteDetail(
   page: Page,

@@ -7,23 +7,24 @@ export const SERVICE_ERROR_MESSAGES = {
   timeout: 'Service slow, try again.',
   missingKey: 'This needs your own key. Add one in Settings.',
   noCredit: 'This key is out of credit. Check billing with your provider.',
-  forbidden: "This key isn't allowed to do that. Check it with your provider.",
-  notFound: 'Nothing was found at this server address. Check it in Settings.',
-  modelNotFound: "The server doesn't have this model. Check it in Settings.",
+  forbidden: 'This key isn’t allowed to do that. Check it with your provider.',
+  notFound:
+    'Nothing was found at this server address. Check it, including any ending like /v1.',
+  modelNotFound: 'The server doesn’t have this model. Check it in Settings.',
   badRequest:
     'The server turned down the request. Check the model and other details in Settings.',
   redirected: 'This server has moved. Enter its new address in Settings.',
   serverError: 'The service is having trouble. Try again in a moment.',
   connectionFailed:
-    "Couldn't reach the server, or it hung up. Check that it's running and that the address is right.",
+    'Couldn’t reach the server, or it hung up. Check that it’s running and that the address is right.',
   htmlPage:
-    'The server sent a web page instead of an answer. Check the address, or sign in to this Wi-Fi network.',
+    'The server sent a web page instead of an answer. Check the address, or sign in to this network.',
   emptyReply: 'The service sent an empty answer. Try again.',
   incompleteReply: 'The answer was cut off. Try again.',
   invalidReply:
-    "The server's answer couldn't be read. Check that the address is for a compatible service.",
+    'The server’s answer couldn’t be read. Check that the address is for a compatible service.',
   refused: 'The model declined to explain this quote.',
-  unplayableAudio: "The service sent audio that can't be played.",
+  unplayableAudio: 'The service sent audio that can’t be played.',
   cancelled: 'Cancelled.',
 } as const;
 

@@ -32,32 +32,37 @@ export function MiniPlayer({ playback }: MiniPlayerProps): ReactElement {
     state.status === 'idle' ||
     isKeyMissing ||
     (state.status === 'loading' && !hasKey);
+  const closeButton = (
+    <IconButton
+      icon="close"
+      label="Close player"
+      color="textMuted"
+      onPress={stopPlayback}
+    />
+  );
   return (
     <>
       {!isHidden && (
         <ScreenFooter>
-          <View style={styles.bar}>
-            <View style={styles.content}>
-              {state.status === 'loading' && <LoadingStatus />}
-              {state.status === 'failed' && (
-                <ServiceErrorView
-                  service="speech"
-                  error={state.error}
-                  onRetry={togglePlayback}
-                />
-              )}
-              {'clip' in state && (
-                <PlaybackControls state={state} onToggle={togglePlayback} />
-              )}
-            </View>
-            <IconButton
-              icon="close"
-              label="Close player"
-              color="textMuted"
-              onPress={stopPlayback}
-              style={styles.close}
+          {state.status === 'failed' ? (
+            <ServiceErrorView
+              service="speech"
+              error={state.error}
+              onRetry={togglePlayback}
+              accessory={closeButton}
             />
-          </View>
+          ) : (
+            <View style={styles.bar}>
+              <View style={styles.content}>
+                {'clip' in state ? (
+                  <PlaybackControls state={state} onToggle={togglePlayback} />
+                ) : (
+                  <LoadingStatus />
+                )}
+              </View>
+              {closeButton}
+            </View>
+          )}
         </ScreenFooter>
       )}
       <MissingKeySheet
@@ -90,9 +95,8 @@ function LoadingStatus(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
+  bar: { flexDirection: 'row', gap: SPACING.xs, marginRight: -SPACING.sm },
   content: { flex: 1 },
-  close: { marginRight: -SPACING.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   spinner: {
     width: MIN_TOUCH_SIZE,

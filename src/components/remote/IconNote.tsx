@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING, type ColorName } from '../../constants/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING, TYPOGRAPHY, type ColorName } from '../../constants/theme';
 import { AppText, type AppTextProps } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 
@@ -9,16 +9,22 @@ interface IconNoteProps extends AppTextProps {
   iconColor?: ColorName;
 }
 
-/** A short text with an icon before it. */
+/** A short text with an icon centered on its first line. */
 export function IconNote({
   icon,
   color = 'textMuted',
   iconColor = color,
   ...textProps
 }: IconNoteProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const lineHeight =
+    TYPOGRAPHY.label.lineHeight *
+    Math.min(fontScale, textProps.maxFontSizeMultiplier ?? fontScale);
   return (
     <View style={styles.note}>
-      <Icon name={icon} size={20} color={iconColor} />
+      <View style={[styles.icon, { minHeight: lineHeight }]}>
+        <Icon name={icon} size={20} color={iconColor} />
+      </View>
       <AppText
         variant="label"
         color={color}
@@ -31,5 +37,6 @@ export function IconNote({
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

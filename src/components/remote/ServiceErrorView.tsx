@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isServiceError, type ServiceErrorKind } from '../../api/serviceError';
 import { RADIUS, SPACING } from '../../constants/theme';
@@ -17,6 +17,8 @@ interface ServiceErrorViewProps {
   onRetry: () => void;
   /** Called before the settings open, so that a sheet around this view can close. */
   onOpenSettings?: () => void;
+  /** A control at the end of the message. */
+  accessory?: ReactNode;
 }
 
 const SETTINGS_ERROR_KINDS: ServiceErrorKind[] = [
@@ -36,6 +38,7 @@ export function ServiceErrorView({
   error,
   onRetry,
   onOpenSettings,
+  accessory,
 }: ServiceErrorViewProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useRootNavigation();
@@ -44,8 +47,11 @@ export function ServiceErrorView({
     isServiceError(error, ...SETTINGS_ERROR_KINDS);
   return (
     <View style={styles.view}>
-      <View style={[styles.message, { backgroundColor: colors.surfaceMuted }]}>
-        <ServiceErrorMessage error={error} />
+      <View style={[styles.notice, { backgroundColor: colors.surfaceMuted }]}>
+        <View style={styles.message}>
+          <ServiceErrorMessage error={error} />
+        </View>
+        {accessory}
       </View>
       <ButtonRow>
         <Button
@@ -70,5 +76,10 @@ export function ServiceErrorView({
 
 const styles = StyleSheet.create({
   view: { gap: SPACING.sm },
-  message: { padding: SPACING.md, borderRadius: RADIUS.control },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.control,
+  },
+  message: { flex: 1, padding: SPACING.md },
 });

@@ -10,7 +10,7 @@ const keyEntrySchema = z.object({ origin: z.string(), key: z.string() });
 export class KeystoreError extends UserFacingError {
   constructor() {
     super(
-      "Couldn't open this phone's secure storage. Try again, or enter the key again in Settings.",
+      'Couldn’t open this phone’s secure storage. Try again, or enter the key again in Settings.',
     );
   }
 }

@@ -82,7 +82,7 @@ function createFormSchema(
         )
         .regex(
           HEADER_VALUE_PATTERN,
-          "This has characters that a key can't have. Copy it again.",
+          'This has characters that a key can’t have. Copy it again.',
         ),
       model: z
         .string()
