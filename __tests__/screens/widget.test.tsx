@@ -137,6 +137,20 @@ describe('Today', () => {
     ).toMatchObject([{ text: FIRST }]);
   });
 
+  test('Share sends the quote', async () => {
+    const { context } = await renderApp({ quotes: QUOTES });
+    await pressControl('Today', 'tab');
+
+    await pressControl('Share');
+    await pressControl(/^Share as text/);
+
+    await waitFor(() =>
+      expect(context.shareService.sharedTexts).toEqual([
+        expect.stringContaining(FIRST),
+      ]),
+    );
+  });
+
   test('pinned mode has no "Another one"', async () => {
     await renderApp({ quotes: QUOTES, prepare: pinSecondQuote });
 

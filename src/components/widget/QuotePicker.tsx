@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { SEARCH_DEBOUNCE_MS } from '../../constants/limits';
-import { SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { useQuoteList } from '../../hooks/usePagedLists';
 import { useSearchTerms } from '../../hooks/useSearchTerms';
@@ -75,8 +75,8 @@ export function QuotePicker({
         onEndReached={list.loadMore}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        style={{ backgroundColor: colors.background }}
-        contentContainerStyle={styles.list}
+        style={[styles.list, { backgroundColor: colors.background }]}
+        contentContainerStyle={styles.rows}
       />
     );
   }
@@ -98,5 +98,6 @@ export function QuotePicker({
 const styles = StyleSheet.create({
   picker: { flex: 1, gap: 12 },
   search: { marginHorizontal: SPACING.md },
-  list: { gap: 10, padding: SPACING.md },
+  list: { marginHorizontal: SPACING.sm, borderRadius: RADIUS.sheet },
+  rows: { gap: SPACING.sm, padding: SPACING.sm },
 });

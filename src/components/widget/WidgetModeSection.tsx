@@ -46,7 +46,7 @@ export function WidgetModeSection({
         <ListRow
           icon="plus"
           title="Add your first quote"
-          subtitle="The widget shows quotes from your library"
+          subtitle="It appears on the widget right away"
           trailingIcon="chevron-right"
           onPress={() => navigation.push('Editor')}
         />
@@ -69,7 +69,7 @@ export function WidgetModeSection({
           role="radio"
           icon="pin-outline"
           title="Pinned quote"
-          subtitle="One quote, until you change it"
+          subtitle="The same one every day"
           isChecked={mode === 'pinned'}
           onPress={picker.open}
         />
