@@ -6,6 +6,7 @@ import type {
   ViewCapture,
 } from '../../src/platform/media';
 import type { FileStore } from '../../src/platform/storage';
+import { waitForFonts } from './fonts';
 import { downloadFile, pickFile } from './transfer';
 
 const MAX_HTML2CANVAS_SCALE = 10;
@@ -51,6 +52,12 @@ export function createBrowserViewCapture(fileStore: FileStore): ViewCapture {
         ),
         logging: false,
         useCORS: true,
+        onclone: waitForFonts,
+        // html2canvas would otherwise copy every screen of the stack.
+        ignoreElements: candidate =>
+          document.body.contains(candidate) &&
+          !candidate.contains(element) &&
+          !element.contains(candidate),
       });
       // html2canvas rounds the element's bounds, so its output can be a few pixels off `size`.
       const canvas = new OffscreenCanvas(size.width, size.height);

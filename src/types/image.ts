@@ -40,6 +40,12 @@ export type PhotoBackground =
 
 export type ImageBackground = ColorBackground | PhotoBackground;
 
+export function isPhotoBackground(
+  background: ImageBackground,
+): background is PhotoBackground {
+  return 'uri' in background;
+}
+
 /** The choices that the user makes in the image builder. */
 export interface ImageStyle<Background = ImageBackground> {
   templateId: ImageTemplateId;
@@ -119,4 +125,6 @@ export interface FittedImage {
   style: ImageStyle;
   layout: TextLayout;
   maxFontSize: number;
+  /** The size to use until the user selects one. It can exceed `maxFontSize`. */
+  defaultFontSize: number;
 }

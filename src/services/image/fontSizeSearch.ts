@@ -15,12 +15,14 @@ const MIN_FONT_SIZE = 4;
 const MAX_FONT_SIZE = 240;
 const RELATIVE_TOLERANCE = 0.03;
 /** Glyph advances are not exactly proportional to the font size. */
-const WORD_WIDTH_MARGIN = 1.04;
+const WIDTH_MARGIN = 1.04;
 /** The area of an average character with its share of line spacing, in square ems. */
 const ESTIMATED_CHARACTER_AREA = 0.9;
 /** A longer run, such as a URL, could stay whole only at an unreadable size. */
 const MAX_UNBROKEN_WORD_LENGTH = 80;
 const MEASURED_WORD_COUNT = 24;
+const MAX_VERSE_LINE_LENGTH = 60;
+const MIN_VERSE_SCALE = 0.45;
 /** Breaking spaces, and scripts that wrap without spaces: Thai, Lao, Myanmar, Khmer, CJK and emoji. */
 const WORD_BOUNDARY =
   /[ \t\n\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u2E80-\u9FFF\uFF00-\uFFEF\p{Emoji_Presentation}]+/u;
@@ -55,7 +57,7 @@ export function startFontSizeSearch(
   { area, lineWidth, text }: TextLayout,
   widestWordEm: number,
 ): FontSizeSearch {
-  const wordLimit = lineWidth / Math.max(1, widestWordEm * WORD_WIDTH_MARGIN);
+  const wordLimit = lineWidth / Math.max(1, widestWordEm * WIDTH_MARGIN);
   const upperBound = Math.floor(Math.min(MAX_FONT_SIZE, wordLimit)) + 1;
   const estimate = Math.sqrt(
     (lineWidth * area.height) / (text.length * ESTIMATED_CHARACTER_AREA),
@@ -87,19 +89,39 @@ export function advanceFontSizeSearch(
   );
 }
 
+/** Returns the lines of a poem, and none for prose, whose paragraphs are meant to wrap. */
+export function listVerseLines(text: string): string[] {
+  const lines = text.split('\n');
+  const isVerse =
+    lines.length > 1 &&
+    lines.every(line => line.length <= MAX_VERSE_LINE_LENGTH);
+  return isVerse ? lines : [];
+}
+
+/** Reduces the preferred size, within a limit, so that no line of a poem wraps. */
+export function getVerseFontSize(
+  { lineWidth, preferredFontSize }: TextLayout,
+  widestVerseLineEm: number,
+): number {
+  const verseLimit = lineWidth / (widestVerseLineEm * WIDTH_MARGIN);
+  return verseLimit >= preferredFontSize * MIN_VERSE_SCALE
+    ? Math.min(preferredFontSize, verseLimit)
+    : preferredFontSize;
+}
+
 /** Returns the font size as a percent of the largest that fits. */
 export function getSizePercent({
   style,
-  layout,
   maxFontSize,
+  defaultFontSize,
 }: FittedImage): number {
-  const preferredPercent = (100 * layout.preferredFontSize) / maxFontSize;
+  const defaultPercent = Math.floor((100 * defaultFontSize) / maxFontSize);
   return (
     style.sizePercent ??
-    Math.round(Math.min(100, Math.max(MIN_SIZE_PERCENT, preferredPercent)))
+    Math.min(100, Math.max(MIN_SIZE_PERCENT, defaultPercent))
   );
 }
 
 export function getFontSize(image: FittedImage): number {
-  return Math.round((image.maxFontSize * getSizePercent(image)) / 100);
+  return Math.floor((image.maxFontSize * getSizePercent(image)) / 100);
 }

@@ -10,11 +10,11 @@ import {
   IMAGE_FONT_IDS,
   IMAGE_RATIOS,
   IMAGE_TEMPLATE_IDS,
+  isPhotoBackground,
   type ColorBackground,
   type ImageBackground,
   type ImageStyle,
   type ImageTemplateId,
-  type PhotoBackground,
 } from '../../types/image';
 import { getQuoteGradient } from '../../utils/gradient';
 import { definePreference } from '../settings';
@@ -48,12 +48,6 @@ export const IMAGE_STYLE_SETTING = definePreference<StoredImageStyle | null>(
   storedStyleSchema.nullable(),
   null,
 );
-
-export function isPhotoBackground(
-  background: ImageBackground,
-): background is PhotoBackground {
-  return 'uri' in background;
-}
 
 export function createTemplateStyle(
   templateId: ImageTemplateId,

@@ -1,6 +1,6 @@
 import { IMAGE_TEXT_COLORS } from '../../constants/imageOptions';
 import { IMAGE_TEMPLATES } from '../../constants/imageTemplates';
-import type { ImageStyle } from '../../types/image';
+import { isPhotoBackground, type ImageStyle } from '../../types/image';
 import { darkenColor, getContrastRatio } from '../../utils/color';
 
 export const MIN_TEXT_CONTRAST = 4.5;
@@ -45,6 +45,13 @@ export function getTextContrast(style: ImageStyle, color: string): number {
 export function getTextColor(style: ImageStyle): string {
   if (style.textColor !== null) {
     return style.textColor;
+  }
+  // The overlay can only darken a photo, so light text is the choice that it can make readable.
+  if (
+    isPhotoBackground(style.background) &&
+    !IMAGE_TEMPLATES[style.templateId].panel
+  ) {
+    return IMAGE_TEXT_COLORS.White;
   }
   return AUTOMATIC_COLORS.reduce((bestColor, color) => {
     const bestContrast = getTextContrast(style, bestColor);

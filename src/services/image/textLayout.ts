@@ -28,6 +28,8 @@ const FALLBACK_SCRIPT =
 const FALLBACK_LINE_HEIGHT_RATIO = 1.6;
 const EMOJI = /\p{Emoji_Presentation}/u;
 const EMOJI_LINE_HEIGHT_RATIO = 1.3;
+const CLAUSE_END = /[，。；！？](?=\p{L})/gu;
+const MAX_SAYING_LENGTH = 32;
 const MAX_UPPERCASE_LENGTH = 280;
 /** With less height for each line than this, line breaks become slashes, as in quoted verse. */
 const MIN_LINE_HEIGHT = 28;
@@ -75,6 +77,13 @@ function limitLineBreaks(text: string, maxLineCount: number): string {
     : lines.filter(line => line !== '').join('\u00A0/ ');
 }
 
+/** Chinese and Japanese can wrap anywhere, which splits the phrases of a short saying. */
+function splitShortClauses(text: string): string {
+  return text.length <= MAX_SAYING_LENGTH && !text.includes('\n')
+    ? text.replace(CLAUSE_END, '$&\n')
+    : text;
+}
+
 /** Short quotes are set larger than long ones, whatever would fit. */
 function getLengthScale(length: number): number {
   return Math.min(MAX_LENGTH_SCALE, (SENTENCE_LENGTH / length) ** 0.22);
@@ -91,7 +100,10 @@ export function createTextLayout(
   const area = getTextArea(template, ratio, marginScale);
   const panelPadding = Math.round((template.panel?.padding ?? 0) * marginScale);
   const indent = template.ornament === 'sideBar' ? SIDE_BAR_INDENT : 0;
-  const text = limitLineBreaks(quote.text, area.height / MIN_LINE_HEIGHT);
+  const text = limitLineBreaks(
+    splitShortClauses(quote.text),
+    area.height / MIN_LINE_HEIGHT,
+  );
   const usesFallbackFont = FALLBACK_SCRIPT.test(text);
   const isUppercase = font.isUppercase && length <= MAX_UPPERCASE_LENGTH;
   return {

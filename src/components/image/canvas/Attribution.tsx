@@ -44,7 +44,8 @@ export function Attribution({
   );
   const em = baseSize * scale;
   // Letter spacing would disconnect the letters of Arabic.
-  const isUppercase = appearance.isAuthorUppercase && !isRightToLeft(author);
+  const isUppercase =
+    appearance.isAuthorUppercase && !isLong && !isRightToLeft(author);
 
   function createTextStyle(fontFamily: string, fontSize: number): TextStyle {
     const lineHeight = fontSize * LINE_HEIGHT_RATIO;

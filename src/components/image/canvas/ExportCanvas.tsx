@@ -6,8 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isPhotoBackground } from '../../../services/image/imageStyle';
-import type { FittedImage } from '../../../types/image';
+import { isPhotoBackground, type FittedImage } from '../../../types/image';
 import { getExportScale } from './canvasMetrics';
 import { QuoteCanvas } from './QuoteCanvas';
 

@@ -28,6 +28,7 @@ const ARTWORK: Partial<
   typed: BinderMargin,
 };
 
+const MASTHEAD_COLOR = '#D9A441';
 const SUN_COLOR = '#F0623C';
 const MARGIN_LINE_COLOR = '#D9534A';
 
@@ -80,12 +81,7 @@ function PageBorder(props: ArtworkProps): ReactElement {
   );
 }
 
-function Masthead({
-  area,
-  scale,
-  color,
-  textAlign,
-}: ArtworkProps): ReactElement {
+function Masthead({ area, scale, textAlign }: ArtworkProps): ReactElement {
   const markWidth = Math.min(260, area.top * 0.66);
   return (
     <View
@@ -99,7 +95,7 @@ function Masthead({
         },
       ]}
     >
-      <QuoteMark color={color} width={markWidth * scale} opacity={0.3} />
+      <QuoteMark color={MASTHEAD_COLOR} width={markWidth * scale} opacity={1} />
     </View>
   );
 }

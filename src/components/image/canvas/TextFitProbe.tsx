@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Measurement } from '../../../hooks/useTextFit';
-import { listLongestWords } from '../../../services/image/fontSizeSearch';
 import { QuoteBlock } from './QuoteBlock';
 
 interface TextFitProbeProps {
@@ -9,9 +8,9 @@ interface TextFitProbeProps {
   scale: number;
 }
 
-const WORD_FONT_SIZE = 20;
-/** Wider than any word that `listLongestWords` returns, so that none wraps. */
-const WORD_AREA_WIDTH = 4000;
+const REFERENCE_FONT_SIZE = 20;
+/** Wider than any line that is measured, so that none wraps. */
+const LINE_AREA_WIDTH = 4000;
 
 /**
  * Lays out invisible text and reports its size. Each measurement mounts a new view, because
@@ -24,18 +23,18 @@ export function TextFitProbe({
   const { key, layout, onMeasure } = measurement;
   return (
     <View aria-hidden style={styles.container}>
-      {measurement.kind === 'words' ? (
-        <View key={key} style={styles.wordArea}>
+      {measurement.kind === 'width' ? (
+        <View key={key} style={styles.lineArea}>
           <Text
             testID="text-fit-probe"
             allowFontScaling={false}
             onLayout={({ nativeEvent }) =>
-              onMeasure(nativeEvent.layout.width / WORD_FONT_SIZE)
+              onMeasure(nativeEvent.layout.width / REFERENCE_FONT_SIZE)
             }
-            style={[styles.words, { fontFamily: layout.fontFamily }]}
+            style={[styles.lines, { fontFamily: layout.fontFamily }]}
           >
-            {/* The leading line gives the view a size when there is no word. */}
-            {['i', ...listLongestWords(layout.text)].join('\n')}
+            {/* The leading line gives the view a size when `lines` is empty. */}
+            {['i', ...measurement.lines].join('\n')}
           </Text>
         </View>
       ) : (
@@ -67,11 +66,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  wordArea: {
+  lineArea: {
     position: 'absolute',
-    width: WORD_AREA_WIDTH,
+    width: LINE_AREA_WIDTH,
     alignItems: 'flex-start',
   },
-  words: { fontSize: WORD_FONT_SIZE },
+  lines: { fontSize: REFERENCE_FONT_SIZE },
   block: { position: 'absolute' },
 });

@@ -16,7 +16,7 @@ interface SwatchProps {
 }
 
 const SHAPES = {
-  square: { size: 44, radius: RADIUS.control - 2 },
+  square: { size: 46, radius: RADIUS.control - 2 },
   circle: { size: 36, radius: 18 },
 };
 

@@ -26,6 +26,7 @@ const THUMBNAIL_RADIUS = 6;
 /** Laid out larger than it is shown, because text measures imprecisely at a few points. */
 const THUMBNAIL_SCALE = (2 * THUMBNAIL_WIDTH) / IMAGE_WIDTH;
 const EXCERPT_LENGTH = 56;
+const AUTHOR_LENGTH = 24;
 
 export function TemplateControls({
   quote,
@@ -79,7 +80,7 @@ function TemplateThumbnail({
   const excerpt = useMemo(
     () => ({
       text: truncateText(collapseWhitespace(quote.text), EXCERPT_LENGTH),
-      author: quote.author,
+      author: quote.author && truncateText(quote.author, AUTHOR_LENGTH),
       source: null,
     }),
     [quote.author, quote.text],
