@@ -48,7 +48,9 @@ export function ScreenHeader({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing]}>
+        {trailing || <View style={styles.buttonSpace} />}
+      </View>
     </View>
   );
 }
@@ -65,8 +67,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    minWidth: MIN_TOUCH_SIZE,
   },
   trailing: { justifyContent: 'flex-end' },
+  // Balances the leading button, so that the title is centered.
+  buttonSpace: { width: MIN_TOUCH_SIZE },
   title: { flexShrink: 1, textAlign: 'center' },
 });
