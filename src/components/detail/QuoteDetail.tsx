@@ -70,7 +70,7 @@ export function QuoteDetail({
         </RowGroup>
         {notes !== null && <NotesCard notes={notes} />}
         <AppText variant="caption" color="textMuted" style={styles.date}>
-          Added {format(quote.createdAt, 'd MMMM yyyy')}
+          Added {format(quote.createdAt, 'MMMM d, yyyy')}
         </AppText>
       </ScreenScrollView>
       <ExplainSheet
