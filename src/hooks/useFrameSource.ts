@@ -3,7 +3,7 @@ import {
   useRoute,
   type Route,
 } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import type { FrameSource } from '../types/frame';
 
 /** Getters by route name. They are read when the frame opens, so a change renders nothing. */
@@ -12,13 +12,12 @@ const sourceGetters = new Map<string, () => FrameSource>();
 /** Declares what the frame shows when it opens over the calling screen, or over its Detail. */
 export function useFrameSource(getSource: () => FrameSource): void {
   const routeName = useRoute().name;
-  const getLatestSource = useEffectEvent(getSource);
   useEffect(() => {
-    sourceGetters.set(routeName, () => getLatestSource());
+    sourceGetters.set(routeName, getSource);
     return () => {
       sourceGetters.delete(routeName);
     };
-  }, [routeName]);
+  }, [routeName, getSource]);
 }
 
 /** Returns the source of the last of `routes`. Detail keeps the query of the screen that opened it. */

@@ -53,7 +53,7 @@ export function FrameScreen({
           layout={layout}
           icon="panorama-outline"
           title="Nothing to frame yet"
-          message="Add a quote, then turn your screen into a frame for it."
+          message="The quotes you save appear here, one after another."
           actionLabel="Add a quote"
           onAction={() => navigation.replace('Editor')}
         />

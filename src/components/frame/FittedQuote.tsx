@@ -20,16 +20,18 @@ interface FittedQuoteProps {
 
 const MIN_FONT_SIZE = 8;
 const MIN_ATTRIBUTION_FONT_SIZE = 14;
-const ATTRIBUTION_SCALE = 0.48;
+/** The attribution grows with the square root of the quote's size, so it never competes with it. */
+const ATTRIBUTION_SCALE = 2.7;
 
 /** The text and its attribution, shrunk until they fit `area`. Remount it when either changes. */
 export function FittedQuote({
-  slide: { text, quote },
+  slide,
   area,
   onFit,
 }: FittedQuoteProps): ReactElement {
+  const { text, quote } = slide;
   const { preferredFontSize, lineHeightRatio, maxWidth, isDense } =
-    getSlideTypography(text, area);
+    getSlideTypography(slide, area);
   const [search, setSearch] = useState<FontSizeSearch>({
     lowerBound: MIN_FONT_SIZE,
     upperBound: preferredFontSize + 1,
@@ -38,7 +40,7 @@ export function FittedQuote({
   const fontSize = search.candidate ?? search.lowerBound;
   const attributionFontSize = Math.max(
     MIN_ATTRIBUTION_FONT_SIZE * Math.min(area.fontScale, COMPACT_FONT_SCALE),
-    fontSize * ATTRIBUTION_SCALE,
+    Math.sqrt(fontSize) * ATTRIBUTION_SCALE,
   );
   const leftToRightStyle = isDense ? styles.alignedLeft : styles.centered;
   const alignment = isRightToLeft(quote.text)

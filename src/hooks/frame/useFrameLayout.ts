@@ -27,7 +27,9 @@ export function useFrameLayout(): FrameLayout {
       left: Math.max(left, SPACING.sm),
     };
     const sideMargin =
-      Math.max(controlInsets.left, controlInsets.right) + MIN_TOUCH_SIZE;
+      Math.max(controlInsets.left, controlInsets.right) +
+      MIN_TOUCH_SIZE +
+      SPACING.sm;
     const margins = {
       top: top + SPACING.xl,
       right: sideMargin,

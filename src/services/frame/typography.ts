@@ -1,4 +1,4 @@
-import type { TextArea } from '../../types/frame';
+import type { Slide, TextArea } from '../../types/frame';
 import { listLongestWords } from '../image/fontSizeSearch';
 
 export interface SlideTypography {
@@ -16,7 +16,8 @@ const MAX_FONT_SCALE = 1.5;
 /** A sentence of `SENTENCE_WIDTH_EM` is set at the mean side of the area, divided by this. */
 const AREA_TO_FONT_SIZE_RATIO = 14.5;
 const SENTENCE_WIDTH_EM = 55;
-const MAX_LENGTH_SCALE = 1.5;
+const MAX_LENGTH_SCALE = 1.8;
+const MAX_PAGE_LENGTH_SCALE = 0.7;
 const DENSE_WIDTH_EM = 220;
 const MAX_LINE_WIDTH_EM = 20;
 const MAX_DENSE_LINE_WIDTH_EM = 42;
@@ -44,12 +45,13 @@ export function getMinLegibleFontSize({ fontScale }: TextArea): number {
 
 /** Sets a short text larger than a long one, and small enough that its longest word stays whole. */
 export function getSlideTypography(
-  text: string,
+  { text, pageCount }: Slide,
   area: TextArea,
 ): SlideTypography {
   const widthEm = estimateWidthEm(text);
+  // A short last page keeps a size close to that of the others.
   const lengthScale = Math.min(
-    MAX_LENGTH_SCALE,
+    pageCount > 1 ? MAX_PAGE_LENGTH_SCALE : MAX_LENGTH_SCALE,
     (SENTENCE_WIDTH_EM / widthEm) ** 0.22,
   );
   const lengthFontSize =
@@ -63,7 +65,7 @@ export function getSlideTypography(
     getMinLegibleFontSize(area),
     Math.round(Math.min(lengthFontSize, wordFontSize)),
   );
-  const isDense = widthEm > DENSE_WIDTH_EM;
+  const isDense = pageCount > 1 || widthEm > DENSE_WIDTH_EM;
   const lineWidthEm = isDense ? MAX_DENSE_LINE_WIDTH_EM : MAX_LINE_WIDTH_EM;
   return {
     preferredFontSize,
