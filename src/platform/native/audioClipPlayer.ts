@@ -17,6 +17,7 @@ function loadSound(uri: string): Promise<Sound> {
 function toLoadedClip(sound: Sound): LoadedAudioClip {
   return {
     durationSeconds: sound.getDuration(),
+    // The patch for react-native-sound reports an interruption as a failed playback.
     play: onEnd => sound.play(() => onEnd()),
     pause: () => sound.pause(),
     seekTo: positionSeconds => sound.setCurrentTime(positionSeconds),
