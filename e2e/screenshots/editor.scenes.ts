@@ -42,6 +42,13 @@ defineScene('editor-filled', async ({ page, app }) => {
   await scrollToTop(page);
 });
 
+defineScene('editor-edit', async ({ page, app }) => {
+  const [quoteId] = await app.open({ library: 'sample' });
+  await app.controls.sendLink(`epigraph://quote/${quoteId}`);
+  await pressButton(page, 'Edit');
+  await page.getByRole('heading', { name: 'Edit quote' }).waitFor();
+});
+
 defineScene('editor-suggestions', async ({ page, app }) => {
   await openSampleEditor(page, app);
   await fillField(page, 'Quote', QUOTE_TEXT);

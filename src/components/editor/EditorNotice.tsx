@@ -36,13 +36,16 @@ export function EditorNotice({
       >
         {message}
       </AppText>
-      {action}
+      {action && (
+        <View style={isLargeText && styles.stackedAction}>{action}</View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: {
+    alignItems: 'flex-start',
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.sm,
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   message: { paddingVertical: SPACING.sm },
+  stackedAction: { marginLeft: -SPACING.sm },
   rowMessage: { flex: 1 },
 });

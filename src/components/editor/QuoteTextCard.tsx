@@ -23,6 +23,8 @@ interface QuoteTextCardProps {
 
 /** A longer quote is set in the smaller type of a list row. */
 const MAX_SHORT_LENGTH = 260;
+/** Leaves room for several words on a line. */
+const MAX_FONT_SCALE = 1.7;
 
 export function QuoteTextCard({
   form,
@@ -43,6 +45,7 @@ export function QuoteTextCard({
           aria-label="Quote"
           placeholder="Type or paste a quote"
           multiline
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           autoFocus={shouldAutoFocus}
           value={field.value}
           onChangeText={field.onChange}
@@ -67,7 +70,7 @@ export function QuoteTextCard({
       {undoSplit && (
         <EditorNotice
           icon="auto-fix"
-          message="Credit filled in below."
+          message="Split into fields below."
           action={
             <Button
               label="Undo split"

@@ -65,7 +65,8 @@ export function useEditor(
       exitToDetail(savedId);
       return;
     }
-    form.reset(getNextQuoteValues(form.getValues()));
+    // Without `keepFieldsRef`, `setFocus` finds no field after a reset.
+    form.reset(getNextQuoteValues(form.getValues()), { keepFieldsRef: true });
     setOrigin('blank');
     showToast('Quote saved');
     onNextQuote();
