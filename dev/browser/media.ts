@@ -9,8 +9,6 @@ import type { FileStore } from '../../src/platform/storage';
 import { waitForFonts } from './fonts';
 import { downloadFile, pickFile } from './transfer';
 
-const MAX_HTML2CANVAS_SCALE = 10;
-
 export function createBrowserPhotoPicker(): PhotoPicker {
   return {
     async pickPhoto() {
@@ -45,11 +43,9 @@ export function createBrowserViewCapture(fileStore: FileStore): ViewCapture {
     async capturePng(view, size, path) {
       // In react-native-web, the ref of a View is its DOM element.
       const element = view as unknown as HTMLElement;
+      const bounds = element.getBoundingClientRect();
       const rendering = await html2canvas(element, {
-        scale: Math.min(
-          MAX_HTML2CANVAS_SCALE,
-          size.width / element.getBoundingClientRect().width,
-        ),
+        scale: Math.max(size.width / bounds.width, size.height / bounds.height),
         logging: false,
         useCORS: true,
         onclone: waitForFonts,
@@ -59,11 +55,9 @@ export function createBrowserViewCapture(fileStore: FileStore): ViewCapture {
           !candidate.contains(element) &&
           !element.contains(candidate),
       });
-      // html2canvas rounds the element's bounds, so its output can be a few pixels off `size`.
+      // html2canvas rounds the element's bounds up, so its output can have a blank edge to crop.
       const canvas = new OffscreenCanvas(size.width, size.height);
-      canvas
-        .getContext('2d')
-        ?.drawImage(rendering, 0, 0, size.width, size.height);
+      canvas.getContext('2d')?.drawImage(rendering, 0, 0);
       const png = await canvas.convertToBlob({ type: 'image/png' });
       await fileStore.writeBytes(path, new Uint8Array(await png.arrayBuffer()));
     },

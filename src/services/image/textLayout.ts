@@ -41,7 +41,7 @@ const MIN_MARGIN = 76;
 /** Apps draw their own controls over the top and bottom of a story. */
 const STORY_MARGIN = 150;
 const SENTENCE_LENGTH = 60;
-const MAX_LENGTH_SCALE = 1.5;
+const MAX_LENGTH_SCALE = 2;
 const RATIO_FONT_SCALES: Record<ImageRatio, number> = {
   '1:1': 0.92,
   '4:5': 1,

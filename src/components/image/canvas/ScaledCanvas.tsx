@@ -16,16 +16,27 @@ export function ScaledCanvas({
 }: ScaledCanvasProps): ReactElement {
   const { image, scale } = canvasProps;
   const displayScale = displayWidth / IMAGE_WIDTH;
-  const height = IMAGE_HEIGHTS[image.style.ratio] * displayScale;
+  const imageHeight = IMAGE_HEIGHTS[image.style.ratio];
   return (
     <View
       aria-hidden
-      style={[styles.viewport, { width: displayWidth, height, borderRadius }]}
+      style={[
+        styles.viewport,
+        {
+          width: displayWidth,
+          height: imageHeight * displayScale,
+          borderRadius,
+        },
+      ]}
     >
       <View
         style={[
           styles.content,
-          { transform: [{ scale: displayScale / scale }] },
+          {
+            width: IMAGE_WIDTH * scale,
+            height: imageHeight * scale,
+            transform: [{ scale: displayScale / scale }],
+          },
         ]}
       >
         <QuoteCanvas {...canvasProps} />
@@ -36,5 +47,10 @@ export function ScaledCanvas({
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden', pointerEvents: 'none' },
-  content: { position: 'absolute', top: 0, left: 0, transformOrigin: '0 0' },
+  content: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    transformOrigin: 'left top',
+  },
 });
