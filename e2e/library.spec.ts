@@ -54,6 +54,19 @@ test('pressing the Library tab again scrolls to the top', async ({
   await expect(getRow(page, 1)).toBeInViewport();
 });
 
+test('the photo frame starts on the first row in view', async ({
+  page,
+  app,
+}) => {
+  await openList(page, app, 40);
+  const listBox = await getBox(page.getByTestId('quote-list'));
+  const rowBox = await getBox(getRow(page, 4));
+  await page.mouse.wheel(0, rowBox.y - listBox.y - 20);
+  await app.waitUntilIdle();
+  await app.controls.rotateDevice('landscape');
+  await expect(page.getByTestId('frame').getByText('Quote 4')).toBeVisible();
+});
+
 test('a search starts at its first match', async ({ page, app }) => {
   await openList(page, app, 40);
   await scrollToLastRow(page, app, 40);

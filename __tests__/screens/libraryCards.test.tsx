@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { VIEW_MODE_SETTING } from '../../src/services/libraryView';
 import { writeSetting } from '../../src/services/settings';
 import {
   addNumberedQuotes,
+  chooseMenuItem,
   listHighlights,
   typeSearch,
 } from '../support/librarySteps';
@@ -91,6 +92,14 @@ test('pressing the Library tab again returns to the first card', async () => {
   await pressControl('Next quote');
   await pressControl('Library', 'tab');
   await expectCard('Quote 1', '1 of 3');
+});
+
+test('the photo frame starts on the current card', async () => {
+  await renderCards(3);
+  await pressControl('Next quote');
+  await chooseMenuItem('Photo frame');
+  const frame = within(await screen.findByTestId('frame'));
+  expect(await frame.findByText('Quote 2')).toBeOnTheScreen();
 });
 
 describe('under the Favorites filter', () => {

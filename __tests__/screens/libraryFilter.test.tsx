@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { deleteCategory, renameFacet } from '../../src/services/editFacets';
 import { findFacet } from '../../src/services/readFacets';
 import {
@@ -52,6 +52,17 @@ describe('filtering', () => {
     await renderApp({ quotes: QUOTES });
     await pressControl('Favorites', 'checkbox');
     await expectRows(['Seneca on time']);
+  });
+
+  test('the photo frame shows the filtered quotes when the phone is turned', async () => {
+    const { dependencies } = await renderApp({ quotes: QUOTES });
+    await applyFilter('Author', ['Austen']);
+    await expectRows(['Austen on time', 'Austen on love']);
+    await act(async () =>
+      dependencies.orientationController.rotateDevice('landscape'),
+    );
+    const frame = within(await screen.findByTestId('frame'));
+    expect(await frame.findByText('Austen on time')).toBeOnTheScreen();
   });
 
   test('one tap clears every filter', async () => {
@@ -111,6 +122,19 @@ describe('the Filter sheet', () => {
     await pressControl('Author 187, 1 quote', 'checkbox');
     await pressControl(/^Apply/);
     await expectRows(['Quote 187']);
+  });
+
+  test('keeps a found value in view after its search is cleared', async () => {
+    const { user } = await renderApp({ prepare });
+    await pressControl('Author');
+    await user.type(
+      await screen.findByLabelText('Find an author or category'),
+      '187',
+    );
+    await pressControl('Author 187, 1 quote', 'checkbox');
+    await pressControl('Clear search');
+    await screen.findByRole('checkbox', { name: /^Author 001/ });
+    expect(screen.getByRole('checkbox', { name: /^Author 187/ })).toBeChecked();
   });
 
   test('lists further values on request', async () => {

@@ -31,7 +31,8 @@ export function expectRows(expectedTexts) {
     const rows = screen
       .queryAllByTestId('quote-row')
       .sort((left, right) => getCellOffset(left) - getCellOffset(right));
-    expect(rows).toHaveLength(expectedTexts.length);
+    // toHaveLength would serialize every row on each failed attempt, which takes seconds.
+    expect(rows.length).toBe(expectedTexts.length);
     rows.forEach((row, index) =>
       expect(row).toHaveTextContent(expectedTexts[index], { exact: false }),
     );

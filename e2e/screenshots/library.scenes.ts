@@ -170,7 +170,7 @@ defineScene('library-cards', async ({ page, app }) => {
 defineScene('library-cards-search', async ({ page, app }) => {
   await openSampleLibrary(page, app);
   await showCards(page);
-  await searchLibrary(page, 'patien');
+  await searchLibrary(page, 'life');
   await page.getByText(/\d+ match/).waitFor();
 });
 

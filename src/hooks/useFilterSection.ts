@@ -21,11 +21,11 @@ export interface FilterSection {
 const INITIAL_ROW_COUNT = 4;
 const ADDED_ROW_COUNT = 40;
 
-/** The values of one kind, the most quoted first. Without a search, `appliedFacets` precede the rest. */
+/** The values of one kind, the most quoted first. Without a search, `leadingFacets` precede the rest. */
 export function useFilterSection(
   kind: FilterKind,
   searchText: string,
-  appliedFacets: Facet[],
+  leadingFacets: Facet[],
 ): FilterSection {
   const list = useFacetList({ kind, searchText, order: 'count' });
   const [limit, setLimit] = useState({
@@ -34,10 +34,10 @@ export function useFilterSection(
   });
   const rowCount =
     limit.searchText === searchText ? limit.rowCount : INITIAL_ROW_COUNT;
-  const leadingFacets =
-    searchText === '' ? listFacetsOfKind(appliedFacets, kind) : [];
+  const firstFacets =
+    searchText === '' ? listFacetsOfKind(leadingFacets, kind) : [];
   const otherFacets = list.facets.filter(
-    facet => !includesFacet(leadingFacets, facet),
+    facet => !includesFacet(firstFacets, facet),
   );
 
   function showMore(): void {
@@ -47,7 +47,7 @@ export function useFilterSection(
 
   return {
     kind,
-    facets: [...leadingFacets, ...otherFacets.slice(0, rowCount)],
+    facets: [...firstFacets, ...otherFacets.slice(0, rowCount)],
     hasMore: list.hasMore || otherFacets.length > rowCount,
     isPending: list.isPending,
     error: list.error,

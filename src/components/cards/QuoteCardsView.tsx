@@ -1,6 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
 import {
-  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -8,6 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCardWindow } from '../../hooks/useCardWindow';
+import { useFrameSource } from '../../hooks/useFrameSource';
 import type { QuoteQuery } from '../../types/library';
 import { LoadingState } from '../common/LoadingState';
 import { LibraryErrorState } from '../quote/LibraryErrorState';
@@ -17,33 +17,32 @@ interface QuoteCardsViewProps {
   query: QuoteQuery;
   /** Replaces the cards when no quote matches. */
   emptyState: (loadedQuery: QuoteQuery) => ReactElement;
+  /** Floats over the results, but not over an empty or error state, whose buttons it could cover. */
+  floatingButton: ReactElement;
   renderHeader?: (totalCount: number, loadedQuery: QuoteQuery) => ReactElement;
-  onVisibleQuoteChange: (quoteId: string) => void;
 }
 
 /** The results of `query`, one card at a time. */
 export function QuoteCardsView({
   query,
   emptyState,
+  floatingButton,
   renderHeader,
-  onVisibleQuoteChange,
 }: QuoteCardsViewProps): ReactElement {
   const cards = useCardWindow(query);
   const { width, height } = useWindowDimensions();
   const [size, setSize] = useState({ width, height });
-  const visibleQuoteId = cards.getQuoteAt(cards.position)?.id;
+
+  useFrameSource(() => ({
+    query,
+    quoteId: cards.getQuoteAt(cards.position)?.id,
+  }));
 
   const scrollableRef = useRef<{ scrollToTop: () => void }>(null);
   useImperativeHandle(scrollableRef, () => ({
     scrollToTop: cards.moveToFirst,
   }));
   useScrollToTop(scrollableRef);
-
-  useEffect(() => {
-    if (visibleQuoteId !== undefined) {
-      onVisibleQuoteChange(visibleQuoteId);
-    }
-  }, [visibleQuoteId, onVisibleQuoteChange]);
 
   function renderContent(): ReactElement {
     if (cards.error !== null) {
@@ -59,6 +58,7 @@ export function QuoteCardsView({
       <>
         {renderHeader?.(cards.totalCount, cards.loadedQuery)}
         <CardCarousel cards={cards} size={size} />
+        {floatingButton}
       </>
     );
   }

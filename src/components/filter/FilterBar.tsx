@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
 import {
   EMPTY_LIBRARY_FILTER,
   listFacetsOfKind,
@@ -37,22 +38,43 @@ export function FilterBar({
   searchText,
   onChange,
 }: FilterBarProps): ReactElement {
+  const { colors } = useTheme();
   const [openKind, setOpenKind] = useState<FilterKind | null>(null);
   const { facets, isFavoritesOnly } = filter;
+  const activeKinds = FILTER_KINDS.filter(kind =>
+    facets.some(facet => facet.kind === kind),
+  );
+  const inactiveKinds = FILTER_KINDS.filter(
+    kind => !activeKinds.includes(kind),
+  );
 
   function handleApply(nextFilter: LibraryFilter): void {
     setOpenKind(null);
     onChange(nextFilter);
   }
 
+  function renderFacetChip(kind: FilterKind): ReactElement {
+    return (
+      <FacetChip
+        key={kind}
+        kind={kind}
+        facets={listFacetsOfKind(facets, kind)}
+        onPress={() => setOpenKind(kind)}
+      />
+    );
+  }
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        // Active chips come first, and a new key scrolls back to them.
+        key={activeKinds.join()}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
+        {activeKinds.map(renderFacetChip)}
         <Chip
           role="checkbox"
           label="Favorites"
@@ -62,14 +84,7 @@ export function FilterBar({
             onChange({ facets, isFavoritesOnly: !isFavoritesOnly })
           }
         />
-        {FILTER_KINDS.map(kind => (
-          <FacetChip
-            key={kind}
-            kind={kind}
-            facets={listFacetsOfKind(facets, kind)}
-            onPress={() => setOpenKind(kind)}
-          />
-        ))}
+        {inactiveKinds.map(renderFacetChip)}
       </ScrollView>
       {facets.length > 0 && (
         <IconButton
@@ -78,7 +93,7 @@ export function FilterBar({
           color="primary"
           size={22}
           onPress={() => onChange(EMPTY_LIBRARY_FILTER)}
-          style={styles.clearButton}
+          style={[styles.clearButton, { borderLeftColor: colors.border }]}
         />
       )}
       <Sheet
@@ -126,5 +141,5 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  clearButton: { marginRight: SPACING.sm },
+  clearButton: { width: 56, borderLeftWidth: 1 },
 });

@@ -36,12 +36,10 @@ export function FilterForm({
   const { colors } = useTheme();
   const [nameText, setNameText] = useState('');
   const [facets, setFacets] = useState(appliedFilter.facets);
-  const authors = useFilterSection('author', nameText, appliedFilter.facets);
-  const categories = useFilterSection(
-    'category',
-    nameText,
-    appliedFilter.facets,
-  );
+  // The checked values are listed first. They move there only with a search, never under the finger.
+  const [leadingFacets, setLeadingFacets] = useState(facets);
+  const authors = useFilterSection('author', nameText, leadingFacets);
+  const categories = useFilterSection('category', nameText, leadingFacets);
   const filter = { ...appliedFilter, facets };
   const matchCount = useMatchCount({
     ...ALL_QUOTES_QUERY,
@@ -49,13 +47,18 @@ export function FilterForm({
     filter: createQuoteFilter(filter),
   });
 
+  function handleChangeNameText(text: string): void {
+    setNameText(text);
+    setLeadingFacets(facets);
+  }
+
   return (
     <>
       <SearchField
         isInSheet
         placeholder="Find an author or category"
         value={nameText}
-        onChangeText={setNameText}
+        onChangeText={handleChangeNameText}
         style={styles.field}
       />
       <FilterList

@@ -10,7 +10,9 @@ export function EmptyLibrary(): ReactElement {
     <EmptyState
       illustration={<QuoteCardsIllustration />}
       title="No quotes yet"
-      message="Keep the lines you want to read again. They stay on this phone."
+      message={
+        'Keep the lines you want to read again. They\u00A0stay on this phone.'
+      }
     >
       <Button
         label="Add"

@@ -1,15 +1,8 @@
 import { hashKey } from '@tanstack/react-query';
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLibraryFilter } from '../../hooks/useLibraryFilter';
 import { useQuoteSelection } from '../../hooks/useQuoteSelection';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSetting } from '../../hooks/useSetting';
 import {
   createQuoteFilter,
@@ -41,7 +34,6 @@ import { ViewControls } from './ViewControls';
 
 /** The Library once it has quotes. */
 export function LibraryContent(): ReactElement {
-  const navigation = useRootNavigation();
   const sort = useSetting(SORT_SETTING).value;
   const viewModeSetting = useSetting(VIEW_MODE_SETTING);
   const [searchText, setSearchText] = useState('');
@@ -51,11 +43,6 @@ export function LibraryContent(): ReactElement {
   const menu = useDisclosure();
   const sortSheet = useDisclosure();
   const searchBarRef = useRef<SearchBarHandle>(null);
-  // A ref, so that scrolling renders nothing here.
-  const visibleQuoteId = useRef<string>(undefined);
-  const setVisibleQuoteId = useCallback((quoteId: string) => {
-    visibleQuoteId.current = quoteId;
-  }, []);
 
   const query = { searchText, filter: createQuoteFilter(filter), sort };
   const viewMode = selection.isActive ? 'list' : viewModeSetting.value;
@@ -68,11 +55,6 @@ export function LibraryContent(): ReactElement {
   function changeViewMode(nextViewMode: ViewMode): void {
     selection.end();
     viewModeSetting.setValue(nextViewMode);
-  }
-
-  function openFrame(): void {
-    const quoteId = visibleQuoteId.current;
-    navigation.navigate('Frame', { trigger: 'menu', query, quoteId });
   }
 
   const viewControls = (
@@ -118,17 +100,15 @@ export function LibraryContent(): ReactElement {
     );
   }
 
-  const resultProps = {
-    query,
-    onVisibleQuoteChange: setVisibleQuoteId,
-    emptyState: (loadedQuery: QuoteQuery) => (
+  function renderEmptyState(loadedQuery: QuoteQuery): ReactElement {
+    return (
       <NoResults
         query={loadedQuery}
         onClearSearch={() => searchBarRef.current?.clear()}
         onClearFilter={() => setFilter(EMPTY_LIBRARY_FILTER)}
       />
-    ),
-  };
+    );
+  }
 
   return (
     <>
@@ -143,21 +123,23 @@ export function LibraryContent(): ReactElement {
       <FilterBar filter={filter} searchText={searchText} onChange={setFilter} />
       {viewMode === 'list' ? (
         <QuoteListView
-          {...resultProps}
+          query={query}
+          emptyState={renderEmptyState}
+          floatingButton={<AddQuoteButton />}
           selection={selection}
           renderHeader={renderListHeader}
         />
       ) : (
         <QuoteCardsView
-          {...resultProps}
+          query={query}
+          emptyState={renderEmptyState}
+          floatingButton={<AddQuoteButton />}
           renderHeader={searchMode.isOpen ? renderResultsHeader : undefined}
         />
       )}
-      {!selection.isActive && <AddQuoteButton />}
       <LibraryMenu
         isOpen={menu.isOpen}
         onClose={menu.close}
-        onOpenFrame={openFrame}
         onSelect={selection.start}
         onSort={sortSheet.open}
       />

@@ -8,7 +8,6 @@ import { SORT_OPTIONS } from './SortControls';
 interface LibraryMenuProps {
   isOpen: boolean;
   onClose: () => void;
-  onOpenFrame: () => void;
   onSelect: () => void;
   onSort: () => void;
 }
@@ -16,7 +15,6 @@ interface LibraryMenuProps {
 export function LibraryMenu({
   isOpen,
   onClose,
-  onOpenFrame,
   onSelect,
   onSort,
 }: LibraryMenuProps): ReactElement {
@@ -28,7 +26,11 @@ export function LibraryMenu({
       onClose={onClose}
       title="Library options"
       items={[
-        { title: 'Photo frame', icon: 'image-outline', onPress: onOpenFrame },
+        {
+          title: 'Photo frame',
+          icon: 'image-outline',
+          onPress: () => navigation.navigate('Frame', { trigger: 'menu' }),
+        },
         {
           title: 'Select quotes',
           icon: 'check-circle-outline',

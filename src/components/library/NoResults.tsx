@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { isFilterActive } from '../../services/libraryFilter';
 import type { QuoteQuery } from '../../types/library';
 import { truncateText } from '../../utils/text';
@@ -35,24 +37,30 @@ export function NoResults({
     const isFiltered = isFilterActive(filter);
     const shownText = truncateText(searchText, MAX_SHOWN_SEARCH_LENGTH);
     return (
-      <EmptyState
-        icon="magnify"
-        title="No matches"
-        message={
-          isFiltered
-            ? `Nothing for “${shownText}” with these filters.`
-            : `Nothing for “${shownText}”. Try fewer or shorter words.`
-        }
+      <KeyboardAvoidingView
+        automaticOffset
+        behavior="padding"
+        style={styles.container}
       >
-        <Button label="Clear" variant="secondary" onPress={onClearSearch} />
-        {isFiltered && (
-          <Button
-            label="Search all quotes"
-            variant="text"
-            onPress={onClearFilter}
-          />
-        )}
-      </EmptyState>
+        <EmptyState
+          icon="magnify"
+          title="No matches"
+          message={
+            isFiltered
+              ? `Nothing for “${shownText}” with these filters.`
+              : `Nothing for “${shownText}”.\nTry fewer or shorter words.`
+          }
+        >
+          <Button label="Clear" variant="secondary" onPress={onClearSearch} />
+          {isFiltered && (
+            <Button
+              label="Search all quotes"
+              variant="text"
+              onPress={onClearFilter}
+            />
+          )}
+        </EmptyState>
+      </KeyboardAvoidingView>
     );
   }
   const hasFacets = isFilterActive({ ...filter, isFavoritesOnly: false });
@@ -66,3 +74,7 @@ export function NoResults({
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -3,11 +3,11 @@ import {
   FlashList,
   type FlashListRef,
   type ListRenderItem,
-  type ViewToken,
 } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useFrameSource } from '../../hooks/useFrameSource';
 import { useQuoteList } from '../../hooks/usePagedLists';
 import type { QuoteSelection } from '../../hooks/useQuoteSelection';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -27,17 +27,16 @@ interface QuoteListViewProps {
   emptyState: ReactElement | ((loadedQuery: QuoteQuery) => ReactElement);
   /** Scrolls with the rows. `loadedQuery` is the query that produced them. */
   renderHeader?: (totalCount: number, loadedQuery: QuoteQuery) => ReactElement;
+  /** Floats over the results, but not over an empty or error state, whose buttons it could cover. */
+  floatingButton?: ReactElement;
   /** What the tag of a row shows. */
   tagField?: 'category' | 'sourceDetail';
   /** The height of the home bar, on a screen without a tab bar. */
   bottomInset?: number;
-  /** Reports the first row that is mostly in view. */
-  onVisibleQuoteChange?: (quoteId: string) => void;
 }
 
 /** Anchoring would keep a quote that was just added above the viewport. */
 const SCROLL_ANCHORING = { disabled: true };
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60 };
 /** In viewport heights. */
 const LOAD_MORE_DISTANCE = 3;
 /** Keeps the last row clear of the selection bar and of the + button. */
@@ -49,9 +48,9 @@ export function QuoteListView({
   selection,
   emptyState,
   renderHeader,
+  floatingButton,
   tagField = 'category',
   bottomInset = 0,
-  onVisibleQuoteChange,
 }: QuoteListViewProps): ReactElement {
   const navigation = useRootNavigation();
   const listRef = useRef<FlashListRef<Quote>>(null);
@@ -61,6 +60,10 @@ export function QuoteListView({
   const { isActive, selectedIds, toggleQuote, end } = selection;
 
   useScrollToTop(listRef);
+  useFrameSource(() => ({
+    query,
+    quoteId: quotes[getVisibleIndex(listRef.current)]?.id,
+  }));
   useBackButton(useIsFocused() && isActive, end);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -86,11 +89,6 @@ export function QuoteListView({
     ),
     [tagField, searchTerms, isActive, selectedIds, openQuote, toggleQuote],
   );
-  const reportVisibleQuote = useCallback(
-    ({ viewableItems: [firstToken] }: { viewableItems: ViewToken<Quote>[] }) =>
-      firstToken && onVisibleQuoteChange?.(firstToken.key),
-    [onVisibleQuoteChange],
-  );
 
   function renderContent(): ReactElement {
     if (error !== null) {
@@ -105,22 +103,25 @@ export function QuoteListView({
         : emptyState;
     }
     return (
-      <FlashList
-        ref={listRef}
-        testID="quote-list"
-        data={quotes}
-        keyExtractor={getQuoteId}
-        renderItem={renderItem}
-        ListHeaderComponent={renderHeader?.(totalCount, loadedQuery)}
-        onEndReached={loadMore}
-        onEndReachedThreshold={LOAD_MORE_DISTANCE}
-        onViewableItemsChanged={reportVisibleQuote}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: BOTTOM_PADDING + bottomInset }}
-      />
+      <>
+        <FlashList
+          ref={listRef}
+          testID="quote-list"
+          data={quotes}
+          keyExtractor={getQuoteId}
+          renderItem={renderItem}
+          ListHeaderComponent={renderHeader?.(totalCount, loadedQuery)}
+          onEndReached={loadMore}
+          onEndReachedThreshold={LOAD_MORE_DISTANCE}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{
+            paddingBottom: BOTTOM_PADDING + bottomInset,
+          }}
+        />
+        {!isActive && floatingButton}
+      </>
     );
   }
 
@@ -136,6 +137,17 @@ export function QuoteListView({
       )}
     </View>
   );
+}
+
+/** Returns the index of the first row whose middle is below the top edge of `list`. */
+function getVisibleIndex(list: FlashListRef<Quote> | null): number {
+  if (list === null) {
+    return 0;
+  }
+  const index = Math.max(0, list.getFirstVisibleIndex());
+  const layout = list.getLayout(index);
+  const offset = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  return layout && layout.y + layout.height / 2 < offset ? index + 1 : index;
 }
 
 function getQuoteId(quote: Quote): string {
