@@ -34,11 +34,12 @@ export function parseServerAddress(input: string): ParsedServerAddress {
 
 /** Returns null unless `text` is an absolute http or https URL. */
 export function parseHttpUrl(text: string): URL | null {
-  if (!URL.canParse(text)) {
+  try {
+    const url = new URL(text);
+    return url.protocol === 'https:' || url.protocol === 'http:' ? url : null;
+  } catch {
     return null;
   }
-  const url = new URL(text);
-  return url.protocol === 'https:' || url.protocol === 'http:' ? url : null;
 }
 
 /** Reports whether `url` uses HTTPS, or is on loopback or a private network. */
