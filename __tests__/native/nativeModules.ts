@@ -61,6 +61,13 @@ const fileSystemModule = {
   },
 };
 
+/** op-sqlite binds a 32-bit integer as INTEGER, and any other number, a timestamp too, as REAL. */
+function toBinding(value) {
+  const isInt32 =
+    Number.isInteger(value) && value >= -(2 ** 31) && value < 2 ** 31;
+  return isInt32 ? BigInt(value) : value;
+}
+
 function openSqliteDatabase({ name, location }) {
   fs.mkdirSync(location, { recursive: true });
   const database = new Database(path.join(location, name));
@@ -68,9 +75,7 @@ function openSqliteDatabase({ name, location }) {
   return {
     async execute(sql, parameters = []) {
       const statement = database.prepare(sql);
-      const bindings = parameters.map(value =>
-        Number.isInteger(value) ? BigInt(value) : value,
-      );
+      const bindings = parameters.map(toBinding);
       if (statement.reader) {
         return { rows: statement.all(bindings) };
       }

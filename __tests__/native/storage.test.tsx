@@ -23,6 +23,20 @@ describe('sqlDriver', () => {
     expect(rows).toEqual([{ id: 1, body: 'first' }]);
   });
 
+  test('stores a timestamp as an integer in a STRICT table', async () => {
+    const timestamp = Date.UTC(2027, 0, 1);
+    const connection = await sqlDriver.open();
+    await connection.execute('create table event (at integer) strict', []);
+
+    const rows = await connection.execute(
+      'insert into event values (?) returning at, typeof(at) as type',
+      [timestamp],
+    );
+    await connection.close();
+
+    expect(rows).toEqual([{ at: timestamp, type: 'integer' }]);
+  });
+
   test('stores the database in the directory that is excluded from backup', async () => {
     await (await sqlDriver.open()).close();
 

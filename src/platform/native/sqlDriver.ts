@@ -10,6 +10,7 @@ export const sqlDriver: SqlDriver = {
     });
     return {
       async execute(sql, parameters) {
+        // op-sqlite binds an integer beyond 32 bits as REAL, which an INTEGER column converts back.
         const { rows } = await database.execute(sql, [...parameters]);
         // The schema has no BLOB column, so every value is a SqlValue.
         return rows as SqlRow[];
