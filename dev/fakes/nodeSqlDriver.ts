@@ -13,9 +13,11 @@ export interface NodeSqlDriver extends SqlDriver {
   onExecute: ((sql: string) => void) | null;
 }
 
-/** better-sqlite3 binds every number as REAL; op-sqlite binds whole numbers as INTEGER. */
+/** better-sqlite3 binds every number as REAL; op-sqlite binds those that fit 32 bits as INTEGER. */
 function toBinding(value: SqlValue): SqlValue | bigint {
-  return typeof value === 'number' && Number.isSafeInteger(value)
+  return typeof value === 'number' &&
+    Number.isInteger(value) &&
+    Math.abs(value) < 2 ** 31
     ? BigInt(value)
     : value;
 }
