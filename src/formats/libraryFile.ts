@@ -59,7 +59,8 @@ const librarySchema = z.object({
 const optionalTimestampSchema = timestampSchema.nullable().catch(null);
 
 const quoteSchema = z.object({
-  id: z.string().min(1),
+  // The widgets put the id into a URL without escaping it.
+  id: z.string().regex(/^[\w-]+$/),
   text: z.string(),
   author: optionalTextSchema,
   category: optionalTextSchema,
