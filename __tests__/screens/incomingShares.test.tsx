@@ -76,6 +76,15 @@ test('a refused file can be discarded', async () => {
   expect(await queue.listShares()).toEqual([]);
 });
 
+test('a refused file can be kept for later', async () => {
+  await launchWithFiles(createBundle({ text: 'First.' }, { version: 2 }));
+
+  await pressControl('Keep for later');
+
+  expect(await screen.findByText('No quotes yet')).toBeOnTheScreen();
+  expect(await queue.listShares()).toHaveLength(1);
+});
+
 test('shares open one at a time, oldest first', async () => {
   await launchWithFiles(FIRST_BUNDLE, SECOND_BUNDLE);
   await screen.findByText('First.');

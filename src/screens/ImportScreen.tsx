@@ -79,6 +79,7 @@ export function ImportScreen({
           isIncomingFile={isIncomingFile}
           onOpenFile={openFile}
           onDiscard={discardFile}
+          onPostpone={navigation.goBack}
         />
       );
     case 'needsListConfirmation':

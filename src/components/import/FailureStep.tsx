@@ -11,6 +11,8 @@ interface FailureStepProps {
   isIncomingFile: boolean;
   onOpenFile: () => void;
   onDiscard: () => void;
+  /** Leaves an incoming file in the queue, for the next launch. */
+  onPostpone: () => void;
 }
 
 export function FailureStep({
@@ -18,6 +20,7 @@ export function FailureStep({
   isIncomingFile,
   onOpenFile,
   onDiscard,
+  onPostpone,
 }: FailureStepProps): ReactElement {
   const isRefusal = error instanceof ImportRefusedError;
   return (
@@ -35,7 +38,14 @@ export function FailureStep({
           <Button label="Retry" icon="refresh" onPress={onOpenFile} />
         )}
         {isIncomingFile && (
-          <Button label="Discard" variant="secondary" onPress={onDiscard} />
+          <>
+            <Button label="Discard" variant="secondary" onPress={onDiscard} />
+            <Button
+              label="Keep for later"
+              variant="text"
+              onPress={onPostpone}
+            />
+          </>
         )}
       </EmptyState>
     </ImportLayout>

@@ -5,6 +5,7 @@ import { formatCount } from '../../utils/format';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QuoteCardsIllustration } from '../quote/QuoteCardsIllustration';
+import { IconNote } from '../remote/IconNote';
 import { ImportLayout } from './ImportLayout';
 
 interface ResultStepProps {
@@ -16,13 +17,7 @@ export function ResultStep({
   result: { quoteIds, unpinnedCount, hasRestoredPreferences },
   onOpenLibrary,
 }: ResultStepProps): ReactElement {
-  const sentences = [
-    quoteIds.length > 0
-      ? 'Ready to read, search and share.'
-      : 'It had no new quotes.',
-    hasRestoredPreferences && 'Your preferences are back too.',
-    unpinnedCount > 0 && describeLostPins(unpinnedCount),
-  ];
+  const hasAddedQuotes = quoteIds.length > 0;
   return (
     <ImportLayout
       actions={<Button label="Open library" onPress={onOpenLibrary} />}
@@ -30,12 +25,27 @@ export function ResultStep({
       <EmptyState
         illustration={<QuoteCardsIllustration />}
         title={
-          quoteIds.length > 0
+          hasAddedQuotes
             ? `${formatCount(quoteIds.length, 'quote')} added`
             : 'Backup restored'
         }
-        message={sentences.filter(Boolean).join(' ')}
-      />
+        message={
+          hasAddedQuotes
+            ? 'Ready to read, search and share.'
+            : 'It had no new quotes.'
+        }
+      >
+        {hasRestoredPreferences && (
+          <IconNote icon="cog-outline">
+            Your preferences were restored too.
+          </IconNote>
+        )}
+        {unpinnedCount > 0 && (
+          <IconNote icon="pin-off-outline">
+            {describeLostPins(unpinnedCount)}
+          </IconNote>
+        )}
+      </EmptyState>
     </ImportLayout>
   );
 }
