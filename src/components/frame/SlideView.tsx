@@ -61,7 +61,8 @@ export function SlideView({
       aria-hidden={!isCurrent}
       // Android would otherwise fade the photo and its scrim separately.
       needsOffscreenAlphaCompositing
-      style={[styles.slide, fadeStyle]}
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, fadeStyle]}
     >
       <View style={styles.content}>
         {photo ? (
@@ -117,7 +118,6 @@ export function SlideView({
 }
 
 const styles = StyleSheet.create({
-  slide: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   content: {
     ...StyleSheet.absoluteFill,
     overflow: 'hidden',
