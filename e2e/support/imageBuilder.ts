@@ -85,7 +85,7 @@ export async function dragSliderToEnd(
 
 export async function exportImage(
   page: Page,
-  buttonName: 'Save PNG' | 'Share' | 'Share instead' = 'Save PNG',
+  buttonName: 'Save PNG' | 'Share' = 'Save PNG',
 ): Promise<PNG> {
   const downloadPromise = page.waitForEvent('download');
   await page.getByRole('button', { name: buttonName, exact: true }).click();
