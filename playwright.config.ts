@@ -26,7 +26,7 @@ export default defineConfig({
     viewport: SCREEN_SIZES.phone,
   },
   webServer: {
-    command: `npm run dev -- --port ${port} --no-watch`,
+    command: `npm run dev -- --port ${port} --bundle development`,
     cwd: __dirname,
     url: baseURL,
     timeout: 120_000,

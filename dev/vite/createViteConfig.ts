@@ -17,31 +17,44 @@ const EXTENSIONS = [
   ...['.web.tsx', '.web.ts', '.web.js'],
   ...['.tsx', '.ts', '.mjs', '.js', '.json'],
 ];
-const GLOBALS = { __DEV__: 'true', global: 'globalThis' };
 
 export interface PreviewServerOptions {
   port: number;
   fakeServerUrl: string;
-  /** When false, a file change never reloads the page. */
-  isWatching: boolean;
+  /** `production` leaves out React's checks and warnings, as a release does. */
+  mode: 'development' | 'production';
 }
 
 export function createViteConfig({
   port,
   fakeServerUrl,
-  isWatching,
+  mode,
 }: PreviewServerOptions): InlineConfig {
+  // One directory a port, so that servers that run at the same time do not share files.
+  const cacheDirectory = path.join(CACHE_DIRECTORY, String(port));
+  const globals = {
+    __DEV__: String(mode === 'development'),
+    global: 'globalThis',
+  };
+  const address = { host: '127.0.0.1', port, strictPort: true };
+  const packageOptions = {
+    plugins: [
+      createPackageWorkletsPlugin(path.join(CACHE_DIRECTORY, 'worklets')),
+    ],
+    moduleTypes: { '.js': 'jsx' },
+  } satisfies NonNullable<InlineConfig['build']>['rolldownOptions'];
   return {
     configFile: false,
     root: DEV_DIRECTORY,
-    // One cache a port, so that servers that run at the same time do not share files.
-    cacheDir: path.join(CACHE_DIRECTORY, String(port)),
+    mode,
+    cacheDir: cacheDirectory,
     clearScreen: false,
     logLevel: 'warn',
     plugins: [createAppWorkletsPlugin()],
     define: {
-      ...GLOBALS,
+      ...globals,
       'process.env': '{}',
+      'process.env.NODE_ENV': JSON.stringify(mode),
       'import.meta.env.FAKE_SERVER_URL': JSON.stringify(fakeServerUrl),
     },
     oxc: { jsx: { runtime: 'automatic' } },
@@ -51,27 +64,33 @@ export function createViteConfig({
     },
     worker: { format: 'es' },
     optimizeDeps: {
-      // Vite scans for imports only without a cache. A package that it finds later, in a lazy
-      // screen, reloads the page.
+      // Vite scans for imports only without a cache. A package that it finds later reloads the page.
       force: true,
       include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
       exclude: ['@sqlite.org/sqlite-wasm'],
       rolldownOptions: {
-        plugins: [
-          createPackageWorkletsPlugin(path.join(CACHE_DIRECTORY, 'worklets')),
-        ],
-        moduleTypes: { '.js': 'jsx' },
+        ...packageOptions,
         resolve: { extensions: EXTENSIONS },
-        transform: { define: GLOBALS, jsx: { runtime: 'automatic' } },
+        transform: { define: globals, jsx: { runtime: 'automatic' } },
+      },
+    },
+    build: {
+      outDir: path.join(cacheDirectory, 'bundle'),
+      emptyOutDir: true,
+      minify: false,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+      // Libraries carry 'use client' directives, which matter only to a server renderer.
+      rolldownOptions: {
+        ...packageOptions,
+        checks: { moduleLevelDirective: false },
       },
     },
     server: {
-      host: '127.0.0.1',
-      port,
-      strictPort: true,
+      ...address,
       fs: { allow: [PROJECT_DIRECTORY] },
       forwardConsole: false,
-      ...(isWatching ? {} : { watch: null, hmr: false }),
     },
+    preview: address,
   };
 }
