@@ -9,7 +9,7 @@ import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { AudioCacheRow } from '../components/remote/AudioCacheRow';
 import { ConnectionFields } from '../components/remote/ConnectionFields';
-import { IconNote } from '../components/remote/IconNote';
+import { IconNote } from '../components/common/IconNote';
 import { OptionField } from '../components/remote/OptionField';
 import { SERVICE_DESCRIPTIONS } from '../components/remote/serviceDescriptions';
 import { ServiceFormFooter } from '../components/remote/ServiceFormFooter';

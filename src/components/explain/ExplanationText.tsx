@@ -9,7 +9,7 @@ import { isExplanationOutdated } from '../../services/remote/explanations';
 import type { Explanation, Quote } from '../../types/quote';
 import { isRightToLeft } from '../../utils/text';
 import { AppText } from '../common/AppText';
-import { IconNote } from '../remote/IconNote';
+import { IconNote } from '../common/IconNote';
 
 interface ExplanationTextProps {
   explanation: Explanation;

@@ -5,7 +5,7 @@ import { formatCount } from '../../utils/format';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { QuoteCardsIllustration } from '../quote/QuoteCardsIllustration';
-import { IconNote } from '../remote/IconNote';
+import { IconNote } from '../common/IconNote';
 import { ImportLayout } from './ImportLayout';
 
 interface ResultStepProps {

@@ -5,7 +5,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { ServiceKind } from '../../types/remote';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
-import { IconNote } from './IconNote';
+import { IconNote } from '../common/IconNote';
 import { SERVICE_DESCRIPTIONS } from './serviceDescriptions';
 import { ServicePurpose } from './ServicePurpose';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { isServiceError } from '../../api/serviceError';
 import { COMPACT_FONT_SCALE } from '../../constants/theme';
 import { getErrorMessage } from '../../utils/errors';
-import { IconNote } from './IconNote';
+import { IconNote } from '../common/IconNote';
 
 interface ServiceErrorMessageProps {
   error: unknown;

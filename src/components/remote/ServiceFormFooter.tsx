@@ -4,7 +4,7 @@ import type { CancellableMutation } from '../../hooks/useCancellableMutation';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { ScreenFooter } from '../common/ScreenFooter';
-import { IconNote } from './IconNote';
+import { IconNote } from '../common/IconNote';
 import { ServiceErrorMessage } from './ServiceErrorMessage';
 
 interface ServiceFormFooterProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, TYPOGRAPHY, type ColorName } from '../../constants/theme';
-import { AppText, type AppTextProps } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import { AppText, type AppTextProps } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface IconNoteProps extends AppTextProps {
   icon: IconName;
