@@ -7,6 +7,15 @@ import { SCREEN_SIZES } from './e2e/support/screenSizes';
 const port = process.env.PREVIEW_PORT ?? '5183';
 const baseURL = `http://127.0.0.1:${port}`;
 
+export function createWebServer(mode: 'development' | 'production') {
+  return {
+    command: `npm run dev -- --port ${port} --bundle ${mode}`,
+    cwd: __dirname,
+    url: baseURL,
+    timeout: 180_000,
+  };
+}
+
 export default defineConfig({
   testDir: path.join(__dirname, 'e2e'),
   testMatch: '*.spec.ts',
@@ -25,10 +34,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     viewport: SCREEN_SIZES.phone,
   },
-  webServer: {
-    command: `npm run dev -- --port ${port} --bundle development`,
-    cwd: __dirname,
-    url: baseURL,
-    timeout: 120_000,
-  },
+  webServer: createWebServer('development'),
 });
