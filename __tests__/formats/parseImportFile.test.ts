@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { MAX_LENGTH } from '../../src/constants/limits';
 import {
-  ImportCancelledError,
   ImportRefusedError,
   ImportTooLargeError,
   TextEncodingError,
@@ -16,6 +15,7 @@ import {
   findFieldErrors,
   normalizeQuoteInput,
 } from '../../src/services/quoteInput';
+import { TaskCancelledError } from '../../src/utils/taskScheduler';
 import {
   importQuotes,
   importText,
@@ -168,7 +168,7 @@ describe('a long parse', () => {
 
     await expect(
       parseText(LARGE_FILE, { signal: controller.signal }),
-    ).rejects.toThrow(ImportCancelledError);
+    ).rejects.toThrow(TaskCancelledError);
   });
 });
 

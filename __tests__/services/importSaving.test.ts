@@ -1,8 +1,5 @@
 import { importFile, previewFile } from '../../dev/importFile';
-import {
-  ImportCancelledError,
-  ImportTooLargeError,
-} from '../../src/formats/importErrors';
+import { ImportTooLargeError } from '../../src/formats/importErrors';
 import { MAX_IMPORT_BYTE_COUNT } from '../../src/formats/importLimits';
 import { DEFAULT_IMPORT_CHOICES } from '../../src/services/import/planImport';
 import {
@@ -11,6 +8,7 @@ import {
   UnreadableFileError,
 } from '../../src/services/import/readImportFile';
 import { saveImport } from '../../src/services/import/saveImport';
+import { TaskCancelledError } from '../../src/utils/taskScheduler';
 import {
   createBundle,
   createClippings,
@@ -98,7 +96,7 @@ describe('saving', () => {
       saveImport(context, preview, DEFAULT_IMPORT_CHOICES, {
         signal: controller.signal,
       }),
-    ).rejects.toThrow(ImportCancelledError);
+    ).rejects.toThrow(TaskCancelledError);
 
     expect(await listTexts(context)).toEqual([]);
   });

@@ -50,9 +50,3 @@ export class ImportTooLargeError extends ImportRefusedError {
     );
   }
 }
-
-export class ImportCancelledError extends UserFacingError {
-  constructor() {
-    super('The import was canceled.');
-  }
-}

@@ -6,6 +6,7 @@ import type {
   ExportSerializer,
   ParsedImport,
 } from '../types/import';
+import type { TaskScheduler } from '../utils/taskScheduler';
 import { truncateText } from '../utils/text';
 import { NewerVersionError, UnknownFormatError } from './importErrors';
 import { assertImportRecordCount } from './importLimits';
@@ -15,7 +16,6 @@ import {
   sourceSchema,
   timestampSchema,
 } from './jsonSchemas';
-import type { ParseScheduler } from './parseScheduler';
 import { createRecordCollector } from './recordCollector';
 
 const LIBRARY_FORMAT_NAME = 'epigraph-library';
@@ -110,7 +110,7 @@ export function isLibraryFile(json: unknown): boolean {
 
 export async function parseLibraryFile(
   json: unknown,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<ParsedImport> {
   if (identitySchema.parse(json).version > LIBRARY_VERSION) {
     throw new NewerVersionError();

@@ -1,4 +1,8 @@
 import type { ImportParseOptions, ImportParseResult } from '../types/import';
+import {
+  createTaskScheduler,
+  type TaskScheduler,
+} from '../utils/taskScheduler';
 import { assertNotBinaryFile } from './binaryFiles';
 import { parseBundle } from './bundle';
 import {
@@ -13,7 +17,6 @@ import { assertImportByteCount } from './importLimits';
 import { isKindleFile } from './kindle/clippings';
 import { parseKindle } from './kindle/parseKindle';
 import { isLibraryFile, parseLibraryFile } from './libraryFile';
-import { createParseScheduler, type ParseScheduler } from './parseScheduler';
 import { createListRequest, isCreditedList, parseList } from './text/parseList';
 import {
   isQuoteUnquoteFile,
@@ -44,7 +47,7 @@ export async function parseImportText(
   text: string,
   options: ImportParseOptions = {},
 ): Promise<ImportParseResult> {
-  const scheduler = createParseScheduler(options);
+  const scheduler = createTaskScheduler(options);
   const sample = normalizeText(text.trimStart().slice(0, SAMPLE_LENGTH));
   if (sample.trim() === '' || MARKUP_START.test(sample)) {
     throw new UnknownFormatError();
@@ -60,7 +63,7 @@ export async function parseImportText(
 
 async function parseJsonFile(
   text: string,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<ImportParseResult> {
   let json: unknown;
   try {
@@ -77,7 +80,7 @@ async function parseJsonFile(
 async function parseTextFile(
   text: string,
   { columnMapping, readsAsList }: ImportParseOptions,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<ImportParseResult> {
   await scheduler.runCheckpoint(0);
   if (readsAsList) {

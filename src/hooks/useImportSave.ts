@@ -1,13 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { showErrorToast, showToast } from '../context/toast';
-import { ImportCancelledError } from '../formats/importErrors';
 import { saveImport } from '../services/import/saveImport';
 import type {
   ImportChoices,
   ImportPreview,
   ImportResult,
 } from '../types/importPreview';
+import { TaskCancelledError } from '../utils/taskScheduler';
 
 export interface ImportSave {
   /** The saved fraction, from 0 to 1. Null while no save is running. */
@@ -43,7 +43,7 @@ export function useImportSave(
       context.haptics.playEffect('success');
       onSaved(result);
     } catch (error) {
-      if (error instanceof ImportCancelledError) {
+      if (error instanceof TaskCancelledError) {
         showToast('Import canceled. Nothing was added.');
       } else {
         showErrorToast(error);

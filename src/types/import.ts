@@ -1,3 +1,4 @@
+import type { TaskOptions } from '../utils/taskScheduler';
 import type { Quote, QuoteInput } from './quote';
 import type { WidgetMode } from './widget';
 
@@ -138,14 +139,10 @@ export type ImportParseResult =
   | ColumnMappingRequest
   | ListConfirmationRequest;
 
-export interface ImportParseOptions {
+export interface ImportParseOptions extends TaskOptions {
   columnMapping?: ColumnMapping;
   /** Reads the file as a list of quotes. Also an answer to `needsColumnMapping`. */
   readsAsList?: boolean;
-  /** Receives the parsed fraction of the file, from 0 to 1, never decreasing. */
-  onProgress?: (fraction: number) => void;
-  /** Aborting rejects the parse with `ImportCancelledError`. */
-  signal?: AbortSignal;
 }
 
 export interface ExportHeader {

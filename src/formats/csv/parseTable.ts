@@ -1,8 +1,8 @@
 import type { ColumnMapping, ParsedImport } from '../../types/import';
+import type { TaskScheduler } from '../../utils/taskScheduler';
 import { inferDateOrder, parseDate } from '../dates';
 import { ImportRefusedError } from '../importErrors';
 import { assertImportRecordCount } from '../importLimits';
-import type { ParseScheduler } from '../parseScheduler';
 import {
   createRecordCollector,
   joinNotes,
@@ -34,7 +34,7 @@ const SPACED_QUOTED_CELL = /^ +"([^"]*)" *$/;
 export async function parseTable(
   text: string,
   table: Table,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
   mapping?: ColumnMapping,
 ): Promise<ParsedImport> {
   const hasHeaderRow = mapping?.hasHeaderRow ?? true;
@@ -103,7 +103,7 @@ async function readDataRows(
   text: string,
   { delimiter, firstRow }: Table,
   hasHeaderRow: boolean,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<CsvRow[]> {
   const firstRowNumber = hasHeaderRow ? firstRow.rowNumber + 1 : 1;
   const isSingleColumn = firstRow.cells.length === 1;

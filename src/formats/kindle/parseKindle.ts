@@ -1,7 +1,7 @@
 import type { ParsedImport } from '../../types/import';
 import { hashText } from '../../utils/hash';
+import type { TaskScheduler } from '../../utils/taskScheduler';
 import { assertImportRecordCount } from '../importLimits';
-import type { ParseScheduler } from '../parseScheduler';
 import {
   createRecordCollector,
   joinNotes,
@@ -30,7 +30,7 @@ const KINDLE_SKIP_REASONS = {
 /** Parses `My Clippings.txt`. `text` has LF line endings. */
 export async function parseKindle(
   text: string,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<ParsedImport> {
   const blocks = splitClippingBlocks(text);
   assertImportRecordCount(blocks.length);

@@ -1,6 +1,6 @@
+import type { TaskScheduler, ProgressRange } from '../../utils/taskScheduler';
 import { splitAttribution } from '../attribution';
 import { assertImportRecordCount } from '../importLimits';
-import type { ParseScheduler, ProgressRange } from '../parseScheduler';
 import { findDashCredit, LEADING_DASH } from './dashCredits';
 import { findReaderCitation } from './readerCitations';
 
@@ -29,7 +29,7 @@ interface ListLine {
 /** Splits a text list into one string for each quote, credit included. `text` has LF line endings. */
 export async function splitListEntries(
   text: string,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
   [start, end]: ProgressRange,
 ): Promise<string[]> {
   const percentEntries = text.split(PERCENT_LINE);
@@ -64,7 +64,7 @@ export async function splitListEntries(
 /** Returns the groups of lines between blank lines. */
 async function readBlocks(
   text: string,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
   range: ProgressRange,
 ): Promise<ListLine[][]> {
   const blocks: ListLine[][] = [];

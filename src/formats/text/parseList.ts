@@ -1,9 +1,9 @@
 import type { ListConfirmationRequest, ParsedImport } from '../../types/import';
+import type { TaskScheduler } from '../../utils/taskScheduler';
 import { splitAttribution, type Attribution } from '../attribution';
 import { UNKNOWN_FORMAT_MESSAGE } from '../importErrors';
 import { assertImportRecordCount } from '../importLimits';
 import { convertMarkdownToText } from '../markup';
-import type { ParseScheduler } from '../parseScheduler';
 import { createRecordCollector, SKIP_REASONS } from '../recordCollector';
 import { splitListEntries } from './listEntries';
 import { removeEnclosingMarks } from './quotationMarks';
@@ -20,7 +20,7 @@ const TITLE_LINE = /^[^\n]{0,59}[^\s.!?…。！？"”»]$/;
 /** Reports whether enough entries have a credit for the text to be a list of quotes. */
 export async function isCreditedList(
   sample: string,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<boolean> {
   const entries = await splitListEntries(sample, scheduler, [0, 0]);
   return (
@@ -31,7 +31,7 @@ export async function isCreditedList(
 
 export async function createListRequest(
   text: string,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<ListConfirmationRequest> {
   const entries = await splitListEntries(text, scheduler, [0, 1]);
   assertImportRecordCount(entries.length);
@@ -45,7 +45,7 @@ export async function createListRequest(
 
 export async function parseList(
   text: string,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<ParsedImport> {
   const entries = await splitListEntries(text, scheduler, [0, 0.5]);
   assertImportRecordCount(entries.length);

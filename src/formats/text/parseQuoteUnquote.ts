@@ -1,6 +1,6 @@
 import type { ParsedImport } from '../../types/import';
+import type { TaskScheduler } from '../../utils/taskScheduler';
 import { assertImportRecordCount } from '../importLimits';
-import type { ParseScheduler } from '../parseScheduler';
 import { createRecordCollector, SKIP_REASONS } from '../recordCollector';
 
 const FIELD_SEPARATOR = '||';
@@ -20,7 +20,7 @@ export function isQuoteUnquoteFile(sample: string): boolean {
 /** Parses lines of `Author||Quotation`. `text` has LF line endings. */
 export async function parseQuoteUnquote(
   text: string,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<ParsedImport> {
   const lines = text.split('\n').map(line => line.trim());
   assertImportRecordCount(lines.filter(Boolean).length);

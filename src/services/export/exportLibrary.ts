@@ -12,23 +12,21 @@ import {
   MAX_IMPORT_BYTE_COUNT,
   MAX_IMPORT_RECORD_COUNT,
 } from '../../formats/importLimits';
-import { createParseScheduler } from '../../formats/parseScheduler';
 import type { StorePath } from '../../platform/storage';
 import type { TransferOutcome } from '../../platform/transfer';
-import type {
-  ExportFormat,
-  ImportParseOptions,
-  LibraryExtras,
-} from '../../types/import';
+import type { ExportFormat, LibraryExtras } from '../../types/import';
 import { UserFacingError } from '../../utils/errors';
+import {
+  createTaskScheduler,
+  type TaskOptions,
+} from '../../utils/taskScheduler';
 import type { ServiceContext } from '../context';
 import { removeUnusedFiles } from '../files';
 import { PREFERENCE_KEY_PREFIX } from '../settings';
 import { createTemporaryPath } from '../temporaryFiles';
 import { recordBackup } from './backupStatus';
 
-export interface ExportRequest
-  extends Pick<ImportParseOptions, 'onProgress' | 'signal'> {
+export interface ExportRequest extends TaskOptions {
   format: ExportFormat;
   destination: 'share' | 'file';
 }
@@ -74,7 +72,7 @@ async function writeExportFile(
   request: ExportRequest,
 ): Promise<number> {
   const serializer = EXPORT_SERIALIZERS[request.format];
-  const scheduler = createParseScheduler(request);
+  const scheduler = createTaskScheduler(request);
   const lastRowId = await selectLastRowId(database);
   let quoteCount = 0;
 

@@ -1,13 +1,10 @@
-import type {
-  ParseScheduler,
-  ProgressRange,
-} from '../../formats/parseScheduler';
+import type { TaskScheduler, ProgressRange } from '../../utils/taskScheduler';
 
 const BATCH_SIZE = 1000;
 
 /** Calls `visitBatch` for consecutive slices of `items`, with a checkpoint before each. */
 export async function visitBatches<Item>(
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
   items: readonly Item[],
   [start, end]: ProgressRange,
   visitBatch: (batch: Item[]) => Promise<void>,

@@ -1,14 +1,11 @@
 import { insertExplanations } from '../../database/importRepository';
 import { insertQuotes } from '../../database/quoteWriter';
 import type { Database } from '../../database/schema';
-import type {
-  ParseScheduler,
-  ProgressRange,
-} from '../../formats/parseScheduler';
 import type { ImportRecord } from '../../types/import';
 import type { ImportResult } from '../../types/importPreview';
 import type { Explanation, Quote } from '../../types/quote';
 import { hashText } from '../../utils/hash';
+import type { TaskScheduler, ProgressRange } from '../../utils/taskScheduler';
 import { createUuid } from '../../utils/uuid';
 import { countAvailablePins } from '../pinQuote';
 import { visitBatches } from './batches';
@@ -21,7 +18,7 @@ export async function insertRecords(
   transaction: Database,
   records: ImportRecord[],
   timestamp: number,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
   range: ProgressRange,
 ): Promise<Pick<ImportResult, 'quoteIds' | 'unpinnedCount'>> {
   const pinRequests = listPinRequests(records);

@@ -4,12 +4,9 @@ import {
   selectStoredFingerprints,
 } from '../../database/importRepository';
 import type { Database } from '../../database/schema';
-import type {
-  ParseScheduler,
-  ProgressRange,
-} from '../../formats/parseScheduler';
 import type { ImportRecord } from '../../types/import';
 import type { ImportCandidate, LibraryMatch } from '../../types/importPreview';
+import type { TaskScheduler, ProgressRange } from '../../utils/taskScheduler';
 import { visitBatches } from './batches';
 import { getDuplicateKey } from './planImport';
 
@@ -24,7 +21,7 @@ interface StoredValues {
 export async function matchCandidates(
   database: Database,
   candidates: ImportCandidate[],
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
   range: ProgressRange,
 ): Promise<ImportCandidate[]> {
   const fileQuoteIds = new Set(listQuoteIds(candidates));

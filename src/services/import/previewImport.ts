@@ -1,9 +1,5 @@
 import { createAuthorKey, createTextKey } from '../../database/keys';
 import { parseImportFile } from '../../formats/parseImportFile';
-import {
-  createParseScheduler,
-  type ParseScheduler,
-} from '../../formats/parseScheduler';
 import { SKIP_REASONS } from '../../formats/recordCollector';
 import type {
   ColumnMappingRequest,
@@ -17,6 +13,10 @@ import type {
   ImportPreview,
 } from '../../types/importPreview';
 import type { QuoteInput } from '../../types/quote';
+import {
+  createTaskScheduler,
+  type TaskScheduler,
+} from '../../utils/taskScheduler';
 import type { ServiceContext } from '../context';
 import { normalizeQuoteInput } from '../quoteInput';
 import { hasRestorableExtras } from './libraryExtras';
@@ -33,7 +33,7 @@ const KEYS_END = 0.9;
 
 /**
  * Parses `bytes` and compares the records with the library. Writes nothing. Rejects with an
- * `ImportRefusedError`, or with `ImportCancelledError` when `options.signal` aborts.
+ * `ImportRefusedError`, or with `TaskCancelledError` when `options.signal` aborts.
  */
 export async function previewImport(
   context: ServiceContext,
@@ -48,7 +48,7 @@ export async function previewImport(
     return parsed;
   }
   const { format, extras } = parsed;
-  const scheduler = createParseScheduler(options);
+  const scheduler = createTaskScheduler(options);
   const { candidates, skipped } = await createCandidates(parsed, scheduler);
   return {
     status: 'preview',
@@ -67,7 +67,7 @@ export async function previewImport(
 
 async function createCandidates(
   parsed: ParsedImport,
-  scheduler: ParseScheduler,
+  scheduler: TaskScheduler,
 ): Promise<Pick<ImportPreview, 'candidates' | 'skipped'>> {
   const candidates: ImportCandidate[] = [];
   const skipped = [...parsed.skipped];

@@ -8,15 +8,18 @@ import {
   selectDeletedQuoteIds,
 } from '../../database/quoteWriter';
 import type { Database } from '../../database/schema';
-import { createParseScheduler } from '../../formats/parseScheduler';
 import type { StorePath } from '../../platform/storage';
-import type { ImportParseOptions, ImportRecord } from '../../types/import';
+import type { ImportRecord } from '../../types/import';
 import type {
   ImportCandidate,
   ImportChoices,
   ImportPreview,
   ImportResult,
 } from '../../types/importPreview';
+import {
+  createTaskScheduler,
+  type TaskOptions,
+} from '../../utils/taskScheduler';
 import { changeLibrary } from '../changeLibrary';
 import type { ServiceContext } from '../context';
 import { removeUnusedFiles } from '../files';
@@ -29,24 +32,22 @@ import {
 import { matchCandidates } from './matchCandidates';
 import { planImport } from './planImport';
 
-export type SaveOptions = Pick<ImportParseOptions, 'onProgress' | 'signal'>;
-
 /** The progress fractions at which matching and inserting end. The commit takes the rest. */
 const MATCH_END = 0.05;
 const INSERT_END = 0.98;
 
 /**
  * Saves the chosen records of `preview` in one transaction, which holds the database connection
- * until it ends. Aborting `options.signal` rolls it back and rejects with `ImportCancelledError`.
+ * until it ends. Aborting `options.signal` rolls it back and rejects with `TaskCancelledError`.
  */
 export async function saveImport(
   context: ServiceContext,
   { candidates, extras }: ImportPreview,
   choices: ImportChoices,
-  options: SaveOptions = {},
+  options: TaskOptions = {},
 ): Promise<ImportResult> {
   const timestamp = context.clock.getTimestamp();
-  const scheduler = createParseScheduler(options);
+  const scheduler = createTaskScheduler(options);
   const { staleAudioPaths, preferenceKeys, ...inserted } = await changeLibrary(
     context,
     async transaction => {

@@ -1,13 +1,24 @@
-import type { ImportParseOptions } from '../types/import';
-import { ImportCancelledError } from './importErrors';
-
 const YIELD_INTERVAL_MS = 40;
 const ITEMS_PER_CHECKPOINT = 100;
 
-/** The fractions of the whole parse at which one pass over the file starts and ends. */
+export interface TaskOptions {
+  /** Receives the completed fraction of the task, from 0 to 1, never decreasing. */
+  onProgress?: (fraction: number) => void;
+  /** Aborting rejects the task with `TaskCancelledError`. */
+  signal?: AbortSignal;
+}
+
+export class TaskCancelledError extends Error {
+  constructor() {
+    super('The task was cancelled through options.signal.');
+  }
+}
+
+/** The fractions of the whole task at which one of its passes starts and ends. */
 export type ProgressRange = readonly [start: number, end: number];
 
-export interface ParseScheduler {
+/** Keeps the interface responsive during a long task on the JavaScript thread. */
+export interface TaskScheduler {
   /** Reports `fraction` and yields to the event loop if `YIELD_INTERVAL_MS` has elapsed. */
   runCheckpoint(fraction: number): Promise<void>;
   /** Calls `visitItem` for each item in order, with checkpoints between batches. */
@@ -18,10 +29,10 @@ export interface ParseScheduler {
   ): Promise<void>;
 }
 
-export function createParseScheduler({
+export function createTaskScheduler({
   onProgress,
   signal,
-}: ImportParseOptions): ParseScheduler {
+}: TaskOptions): TaskScheduler {
   let lastYieldTime = Date.now();
   let reportedFraction = 0;
 
@@ -33,7 +44,7 @@ export function createParseScheduler({
       lastYieldTime = Date.now();
     }
     if (signal?.aborted) {
-      throw new ImportCancelledError();
+      throw new TaskCancelledError();
     }
   }
 
