@@ -8,11 +8,8 @@ import {
 import { startFakeServer, type FakeServer } from '../../dev/fakeServer/server';
 import { TEST_KEYS } from '../../dev/testKeys';
 import { listModels } from '../../src/api/openAiFormat';
-import {
-  REQUEST_TIMEOUT_MS,
-  requestJson,
-  type ServiceConnection,
-} from '../../src/api/request';
+import { requestJson, type ServiceConnection } from '../../src/api/request';
+import { REQUEST_TIMEOUT_MS } from '../../src/api/runTransfer';
 import type { ServiceErrorKind } from '../../src/api/serviceError';
 import {
   createOnlineConnection,
@@ -53,6 +50,15 @@ test('reports a 401 as a rejected key', async () => {
   await expect(listModels(connection)).rejects.toThrow(
     'Key rejected — check Settings.',
   );
+});
+
+test('reports a rejected key when its status cannot be stored', async () => {
+  server.setFailure('unauthorized');
+  connection.onKeyRejected = () => Promise.reject(new Error('disk is full'));
+
+  await expect(listModels(connection)).rejects.toMatchObject({
+    kind: 'keyRejected',
+  });
 });
 
 test('reports a 429 as rate limiting', async () => {

@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createClippings } from '../support/importFiles';
+import { chooseMenuItem } from '../support/librarySteps';
 import {
   createScreenDependencies,
   pressControl,
   renderApp,
 } from '../support/renderApp';
+import { listTexts } from '../support/testContext';
 
 const QUOTES = [{ text: 'Know thyself.', notes: 'Carved at Delphi' }];
 
@@ -85,3 +88,59 @@ test('a link waits until an open sheet closes', async () => {
 
   expect(await screen.findByText('Carved at Delphi')).toBeOnTheScreen();
 });
+
+test.each([
+  [
+    'a turn',
+    ({ orientationController }) =>
+      act(async () => orientationController.rotateDevice('landscape')),
+  ],
+  ['the menu', () => chooseMenuItem('Photo frame')],
+])(
+  'a link replaces a frame that %s opened with a portrait Detail',
+  async (_, openFrame) => {
+    const { context, quoteIds } = await renderApp({ quotes: QUOTES });
+    await screen.findByText('Know thyself.');
+    await openFrame(context);
+    await screen.findByTestId('frame-quote');
+
+    await sendUrl(context, `epigraph://quote/${quoteIds[0]}`);
+
+    expect(await screen.findByText('Carved at Delphi')).toBeOnTheScreen();
+    expect(
+      screen.queryByTestId('frame', { includeHiddenElements: true }),
+    ).toBeNull();
+    expect(context.orientationController.getInterfaceOrientation()).toBe(
+      'portrait',
+    );
+  },
+);
+
+test.each([
+  ['one quote', ['One.']],
+  ['several quotes', ['One.', 'Two.']],
+])(
+  'a link opens after a running import of %s has been saved',
+  async (_, importedTexts) => {
+    const { context, quoteIds } = await renderApp({ quotes: QUOTES });
+    await act(async () =>
+      context.incomingShareQueue.sendFile(
+        'clippings.txt',
+        createClippings(importedTexts),
+      ),
+    );
+    await screen.findByRole('button', { name: 'Save to library' });
+    // The open transaction holds the connection, which keeps the import running.
+    const transaction = await context.database.startTransaction().execute();
+    await pressControl('Save to library');
+    await screen.findByRole('progressbar', { name: 'Saving' });
+
+    await sendUrl(context, `epigraph://quote/${quoteIds[0]}`);
+    await act(() => transaction.rollback().execute());
+
+    expect(await screen.findByText('Carved at Delphi')).toBeOnTheScreen();
+    expect(await listTexts(context)).toEqual(
+      expect.arrayContaining(importedTexts),
+    );
+  },
+);

@@ -6,7 +6,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { Image, StatusBar } from 'react-native';
+import { Dimensions, Image, StatusBar } from 'react-native';
 import { startFakeServer, type FakeServer } from '../../dev/fakeServer/server';
 import { SLIDE_DURATION_MS } from '../../src/hooks/frame/useSlideTimer';
 import { removeServiceKey } from '../../src/services/remote/serviceSettings';
@@ -163,12 +163,14 @@ describe('with a photo key', () => {
     server = await startFakeServer();
   });
   afterEach(() => server.close());
+  afterEach(() => jest.restoreAllMocks());
 
   async function renderPhotoFrame() {
     const app = await renderWithServices(server, ['photo']);
     // The fake server takes seconds to draw a full-screen image, which Jest never decodes.
-    app.dependencies.downloader.downloadFile = (_url, path) =>
-      app.dependencies.fileStore.writeBytes(path, new Uint8Array(1));
+    app.dependencies.downloader.downloadFile = jest.fn((_url, path) =>
+      app.dependencies.fileStore.writeBytes(path, new Uint8Array(1)),
+    );
     await rotateDevice(app.dependencies, 'landscape');
     await findInFrame(QUOTE_TEXT);
     return app;
@@ -188,6 +190,17 @@ describe('with a photo key', () => {
     expect(dependencies.linkService.openedUrls).toEqual([
       expect.stringContaining('/photographers/profile'),
     ]);
+  });
+
+  test('a photo is no wider than the 2,048 pixels that Android decodes in full', async () => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 932, height: 430, scale: 3, fontScale: 1 });
+
+    const { downloader } = (await renderPhotoFrame()).dependencies;
+
+    await findInFrame(CREDIT);
+    expect(downloader.downloadFile.mock.lastCall[0]).toContain('w=2048&h=945');
   });
 
   test('the next photo is preloaded, so it shows after the network is lost', async () => {

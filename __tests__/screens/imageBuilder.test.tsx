@@ -148,6 +148,14 @@ describe('controls', () => {
     expect(screen.queryByTestId('background-photo', HIDDEN)).toBeNull();
   });
 
+  it('has Android decode a device photo at full resolution', async () => {
+    const { dependencies } = await openBuilder();
+
+    const photo = await pickDevicePhoto(dependencies);
+
+    expect(photo).toHaveProp('resizeMethod', 'none');
+  });
+
   it('removes a photo that cannot be decoded, and says so', async () => {
     const { dependencies } = await openBuilder();
 

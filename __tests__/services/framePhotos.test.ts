@@ -1,6 +1,6 @@
 import { configureFakeServices } from '../../dev/fakeServer/configureServices';
 import { getSessionUrl } from '../../dev/fakeServer/protocol';
-import { REQUEST_TIMEOUT_MS } from '../../src/api/request';
+import { REQUEST_TIMEOUT_MS } from '../../src/api/runTransfer';
 import { downloadPhoto } from '../../src/services/photos/downloadPhoto';
 import { loadNextPhoto } from '../../src/services/photos/framePhotos';
 import {

@@ -4,7 +4,7 @@ import { createBearerHeaders } from './openAiFormat';
 import { requestJson, type ServiceConnection } from './request';
 import { ServiceError } from './serviceError';
 
-export interface GeneratedExplanation {
+interface GeneratedExplanation {
   text: string;
   model: string;
 }

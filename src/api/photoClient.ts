@@ -5,7 +5,7 @@ import { requestBytes, requestJson, type ServiceConnection } from './request';
 import { isSameOrigin, isSecureUrl, parseHttpUrl } from './serverAddress';
 import { ServiceError } from './serviceError';
 
-export interface PhotoRequestOptions {
+interface PhotoRequestOptions {
   orientation?: PhotoOrientation;
   signal?: AbortSignal;
 }

@@ -2,10 +2,9 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import axios from 'axios';
 import type { ZodType } from 'zod';
 import type { NetworkMonitor } from '../platform/system';
+import { runTransfer } from './runTransfer';
 import { isSameOrigin } from './serverAddress';
 import { ServiceError, type ServiceErrorKind } from './serviceError';
-
-export const REQUEST_TIMEOUT_MS = 20_000;
 
 export interface ServiceConnection {
   /** A base URL from `parseServerAddress`. */
@@ -16,7 +15,7 @@ export interface ServiceConnection {
   onKeyRejected?: () => Promise<void>;
 }
 
-export interface ServiceRequest {
+interface ServiceRequest {
   url: string;
   headers: Record<string, string>;
   query?: Record<string, string | number | undefined>;
@@ -46,12 +45,17 @@ export async function requestBytes(
   if (await connection.networkMonitor.isOffline()) {
     throw new ServiceError('offline');
   }
-  const response = await sendRequest(connection, request);
+  const response = await runTransfer(
+    connection.networkMonitor,
+    request.signal,
+    signal => sendRequest({ ...request, signal }),
+  );
   if (!isSameOrigin(response.finalUrl, connection.address)) {
     throw new ServiceError('redirected');
   }
   if (response.status === 401) {
-    await connection.onKeyRejected?.();
+    // A status that cannot be stored must not replace the message about the key.
+    await connection.onKeyRejected?.().catch(() => undefined);
   }
   if (response.status < 200 || response.status >= 300) {
     throw new ServiceError(classifyErrorResponse(response));
@@ -78,48 +82,31 @@ export async function requestJson<Reply>(
   }
 }
 
-async function sendRequest(
-  { networkMonitor }: ServiceConnection,
-  { url, headers, query, body, signal }: ServiceRequest,
-): Promise<HttpResponse> {
-  if (signal?.aborted) {
-    throw new ServiceError('cancelled');
-  }
-  // The `timeout` option of axios is not used: Android reports it as a network error, and iOS
-  // applies it only to idle time.
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  signal?.addEventListener('abort', abortRequest);
-  try {
-    const response = await axios.request<ArrayBuffer>({
-      url,
-      method: body ? 'POST' : 'GET',
-      // `no-store` keeps the request, and with it the key, out of the HTTP disk cache.
-      headers: { ...headers, 'Cache-Control': 'no-store' },
-      params: query,
-      data: body,
-      responseType: 'arraybuffer',
-      signal: controller.signal,
-      validateStatus: null,
-      withCredentials: false,
-    });
-    return {
-      status: response.status,
-      contentType: String(response.headers['content-type']),
-      bytes: new Uint8Array(response.data),
-      finalUrl: response.request.responseURL ?? url,
-    };
-  } catch {
-    if (controller.signal.aborted) {
-      throw new ServiceError(signal?.aborted ? 'cancelled' : 'timeout');
-    }
-    const isOffline = await networkMonitor.isOffline();
-    throw new ServiceError(isOffline ? 'offline' : 'connectionFailed');
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abortRequest);
-  }
+async function sendRequest({
+  url,
+  headers,
+  query,
+  body,
+  signal,
+}: ServiceRequest): Promise<HttpResponse> {
+  const response = await axios.request<ArrayBuffer>({
+    url,
+    method: body ? 'POST' : 'GET',
+    // `no-store` keeps the request, and with it the key, out of the HTTP disk cache.
+    headers: { ...headers, 'Cache-Control': 'no-store' },
+    params: query,
+    data: body,
+    responseType: 'arraybuffer',
+    signal,
+    validateStatus: null,
+    withCredentials: false,
+  });
+  return {
+    status: response.status,
+    contentType: String(response.headers['content-type']),
+    bytes: new Uint8Array(response.data),
+    finalUrl: response.request.responseURL || url,
+  };
 }
 
 function classifyErrorResponse({

@@ -2,7 +2,7 @@ import ipaddr from 'ipaddr.js';
 
 export type AddressProblem = 'invalid' | 'insecure' | 'hasCredentials';
 
-export type ParsedServerAddress =
+type ParsedServerAddress =
   | { isValid: true; address: string }
   | { isValid: false; problem: AddressProblem };
 

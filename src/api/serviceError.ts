@@ -1,6 +1,6 @@
 import { UserFacingError } from '../utils/errors';
 
-export const SERVICE_ERROR_MESSAGES = {
+const SERVICE_ERROR_MESSAGES = {
   offline: "You're offline",
   keyRejected: 'Key rejected — check Settings.',
   rateLimited: 'Rate limited, try later.',

@@ -3,7 +3,7 @@ import { createBearerHeaders } from './openAiFormat';
 import { requestBytes, requestJson, type ServiceConnection } from './request';
 import { isServiceError, ServiceError } from './serviceError';
 
-export interface SynthesizedAudio {
+interface SynthesizedAudio {
   bytes: Uint8Array;
   fileExtension: 'mp3' | 'wav';
 }

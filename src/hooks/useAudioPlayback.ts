@@ -8,7 +8,7 @@ export interface LoadedPlaybackState {
   clip: LoadedAudioClip;
 }
 
-export type PlaybackState =
+type PlaybackState =
   | { status: 'idle' }
   | { status: 'loading' }
   | { status: 'failed'; error: unknown }

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { showErrorToast } from '../context/toast';
 import { fetchServiceBackground } from '../services/image/servicePhoto';
 import type { PhotoBackground } from '../types/image';
+import { useCancellableMutation } from './useCancellableMutation';
 
 export interface BackgroundPhotos {
   /** True while a service photo is loading. */
@@ -12,37 +11,23 @@ export interface BackgroundPhotos {
   error: Error | null;
   pickDevicePhoto: () => void;
   loadServicePhoto: () => void;
-  /** Abandons the service photo that is loading, and clears `error`. */
-  resetRequest: () => void;
+  /** Cancels the service photo that is loading, and clears `error`. */
+  cancelRequest: () => void;
 }
 
 export function useBackgroundPhotos(
   onSelect: (photo: PhotoBackground) => void,
 ): BackgroundPhotos {
   const context = useServices();
-  const abortControllerRef = useRef<AbortController>(null);
-  const request = useMutation({
-    mutationFn: (signal: AbortSignal) =>
-      fetchServiceBackground(context, signal),
+  const request = useCancellableMutation(async (_: void, signal) => {
+    const photo = await fetchServiceBackground(context, signal);
+    if (!signal.aborted) {
+      onSelect(photo);
+    }
   });
 
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
-
-  function resetRequest(): void {
-    abortControllerRef.current?.abort();
-    request.reset();
-  }
-
-  function loadServicePhoto(): void {
-    resetRequest();
-    abortControllerRef.current = new AbortController();
-    request.mutate(abortControllerRef.current.signal, {
-      onSuccess: photo => onSelect(photo),
-    });
-  }
-
   async function pickDevicePhoto(): Promise<void> {
-    resetRequest();
+    request.cancel();
     try {
       const uri = await context.photoPicker.pickPhoto();
       if (uri !== null) {
@@ -54,10 +39,10 @@ export function useBackgroundPhotos(
   }
 
   return {
-    isLoading: request.isPending,
+    isLoading: request.status === 'pending',
     error: request.error,
     pickDevicePhoto,
-    loadServicePhoto,
-    resetRequest,
+    loadServicePhoto: request.start,
+    cancelRequest: request.cancel,
   };
 }

@@ -8,6 +8,7 @@ import {
   getExplanation,
 } from '../services/remote/explanations';
 import type { Explanation, Quote } from '../types/quote';
+import { useAnnouncement } from './useAnnouncement';
 import { useCancellableMutation } from './useCancellableMutation';
 import { useServiceSettings } from './useServiceSettings';
 
@@ -58,6 +59,8 @@ export function useExplanation(
   }, [needsExplanation, start]);
 
   useEffect(() => (isActive ? cancel : undefined), [isActive, cancel]);
+
+  useAnnouncement(status === 'success' ? 'Explanation ready' : null);
 
   return {
     isLoaded,

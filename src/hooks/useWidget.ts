@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { QUERY_KEYS } from '../context/queryClient';
 import { useServices } from '../context/ServicesContext';
 import { showErrorToast } from '../context/toast';
@@ -53,10 +54,18 @@ export function useWidgetActions(): WidgetActions {
         return false;
       }
     }
+    // A screen reader's focus stays on the button, so the new quote would pass unnoticed.
+    async function announceShownQuote(): Promise<void> {
+      const { quote } = await getWidgetOverview(context);
+      if (quote) {
+        AccessibilityInfo.announceForAccessibility(quote.text);
+      }
+    }
     return {
       pinQuote: quoteId => reportResult(pinQuoteToWidget(context, quoteId)),
       resumeRotation: () => reportResult(resumeRotation(context)),
-      showAnotherQuote: () => reportResult(showAnotherQuote(context)),
+      showAnotherQuote: () =>
+        reportResult(showAnotherQuote(context).then(announceShownQuote)),
       refresh: () => refreshWidget(context),
     };
   }, [context]);

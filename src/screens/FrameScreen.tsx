@@ -40,7 +40,7 @@ export function FrameScreen({
         <FrameMessage
           layout={layout}
           icon="alert-circle-outline"
-          title="Couldn't load your quotes"
+          title="Couldn’t load your quotes"
           message={getErrorMessage(error)}
           actionLabel="Retry"
           onAction={reloadQuote}

@@ -18,12 +18,7 @@ export function ExplanationPlaceholder(): ReactElement {
       ))}
       <View style={styles.status}>
         <ActivityIndicator aria-hidden color={colors.primary} />
-        <AppText
-          aria-live="polite"
-          variant="label"
-          color="textMuted"
-          style={styles.statusText}
-        >
+        <AppText variant="label" color="textMuted" style={styles.statusText}>
           Writing an explanation…
         </AppText>
       </View>

@@ -53,7 +53,7 @@ function formatGenerationTime(
 ): string {
   const dayCount = differenceInCalendarDays(currentTimestamp, timestamp);
   const day =
-    ['today', 'yesterday'][dayCount] ?? format(timestamp, 'd MMMM yyyy');
+    ['today', 'yesterday'][dayCount] ?? format(timestamp, 'MMMM d, yyyy');
   return `${day} at ${format(timestamp, 'p')}`;
 }
 

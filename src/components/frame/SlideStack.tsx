@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import type { FrameLayout } from '../../hooks/frame/useFrameLayout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Slide } from '../../types/frame';
 import { FADE_DURATION_MS, SlideView } from './SlideView';
 
@@ -32,9 +33,7 @@ export function SlideStack({
   }, [visibleSlides]);
 
   // A screen reader's focus stays on the button while the slides change.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(slide.text);
-  }, [slide.text]);
+  useAnnouncement(slide.text);
 
   const hasNextPage = slide.pageIndex + 1 < slide.pageCount;
   return (

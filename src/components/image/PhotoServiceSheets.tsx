@@ -7,7 +7,7 @@ import { ServiceErrorView } from '../remote/ServiceErrorView';
 
 /** Explains why an online photo could not be loaded. */
 export function PhotoServiceSheets({
-  photos: { error, resetRequest, loadServicePhoto },
+  photos: { error, cancelRequest, loadServicePhoto },
 }: {
   photos: BackgroundPhotos;
 }): ReactElement {
@@ -17,18 +17,18 @@ export function PhotoServiceSheets({
       <MissingKeySheet
         service="photo"
         isOpen={isKeyMissing}
-        onClose={resetRequest}
+        onClose={cancelRequest}
       />
       <Sheet
         title="Online photo"
         isOpen={error !== null && !isKeyMissing}
-        onClose={resetRequest}
+        onClose={cancelRequest}
       >
         <ServiceErrorView
           service="photo"
           error={error}
           onRetry={loadServicePhoto}
-          onOpenSettings={resetRequest}
+          onOpenSettings={cancelRequest}
         />
       </Sheet>
     </>

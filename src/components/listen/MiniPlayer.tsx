@@ -8,6 +8,7 @@ import {
   SPACING,
 } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { AudioPlayback } from '../../hooks/useAudioPlayback';
 import { useIsServiceReady } from '../../hooks/useServiceSettings';
 import { AppText } from '../common/AppText';
@@ -20,6 +21,8 @@ import { PlaybackControls } from './PlaybackControls';
 interface MiniPlayerProps {
   playback: AudioPlayback;
 }
+
+const LOADING_MESSAGE = 'Preparing the audio…';
 
 /** The footer of Listen. It takes no space while idle, and asks for a key when one is needed. */
 export function MiniPlayer({ playback }: MiniPlayerProps): ReactElement {
@@ -76,19 +79,19 @@ export function MiniPlayer({ playback }: MiniPlayerProps): ReactElement {
 
 function LoadingStatus(): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(LOADING_MESSAGE);
   return (
     <View style={styles.status}>
       <View style={[styles.spinner, { backgroundColor: colors.primaryTint }]}>
         <ActivityIndicator aria-hidden color={colors.primary} />
       </View>
       <AppText
-        aria-live="polite"
         variant="label"
         color="textMuted"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.content}
       >
-        Preparing the audio…
+        {LOADING_MESSAGE}
       </AppText>
     </View>
   );

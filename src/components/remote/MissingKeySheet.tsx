@@ -4,8 +4,8 @@ import { SPACING } from '../../constants/theme';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { ServiceKind } from '../../types/remote';
 import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
 import { IconNote } from '../common/IconNote';
+import { Sheet } from '../common/Sheet';
 import { SERVICE_DESCRIPTIONS } from './serviceDescriptions';
 import { ServicePurpose } from './ServicePurpose';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { isServiceError } from '../../api/serviceError';
 import { COMPACT_FONT_SCALE } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorMessage } from '../../utils/errors';
 import { IconNote } from '../common/IconNote';
 
@@ -12,16 +13,17 @@ export function ServiceErrorMessage({
   error,
 }: ServiceErrorMessageProps): ReactElement {
   const isOffline = isServiceError(error, 'offline');
+  const message = getErrorMessage(error);
+  useAnnouncement(message);
   return (
     <IconNote
       role="alert"
-      aria-live="polite"
       icon={isOffline ? 'wifi-off' : 'alert-circle-outline'}
       iconColor={isOffline ? 'textMuted' : 'danger'}
       color="text"
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
     >
-      {getErrorMessage(error)}
+      {message}
     </IconNote>
   );
 }

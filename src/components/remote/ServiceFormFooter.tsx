@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { COMPACT_FONT_SCALE } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CancellableMutation } from '../../hooks/useCancellableMutation';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
-import { ScreenFooter } from '../common/ScreenFooter';
 import { IconNote } from '../common/IconNote';
+import { ScreenFooter } from '../common/ScreenFooter';
 import { ServiceErrorMessage } from './ServiceErrorMessage';
 
 interface ServiceFormFooterProps {
@@ -14,6 +15,8 @@ interface ServiceFormFooterProps {
   onSave: () => void;
 }
 
+const SUCCESS_MESSAGE = 'Key works. The server answered.';
+
 /** Test and Save, with the result of the test above them. */
 export function ServiceFormFooter({
   test,
@@ -21,17 +24,17 @@ export function ServiceFormFooter({
   onTest,
   onSave,
 }: ServiceFormFooterProps): ReactElement {
+  useAnnouncement(test.status === 'success' ? SUCCESS_MESSAGE : null);
   return (
     <ScreenFooter>
       {test.status === 'success' && (
         <IconNote
           role="alert"
-          aria-live="polite"
           icon="check-circle"
           color="success"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
-          Key works. The server answered.
+          {SUCCESS_MESSAGE}
         </IconNote>
       )}
       {test.error && <ServiceErrorMessage error={test.error} />}

@@ -6,7 +6,8 @@ import type { PixelSize } from '../../platform/media';
 import { loadNextPhoto } from '../../services/photos/framePhotos';
 import type { FramePhoto } from '../../types/frame';
 
-const MAX_PHOTO_WIDTH = 2400;
+/** Android decodes a larger image at half of its resolution. */
+const MAX_PHOTO_WIDTH = 2048;
 
 /**
  * Returns the photo for `stepCount`, and preloads the following one. While a photo is downloading

@@ -1,7 +1,11 @@
 import type { Slide, TextArea } from '../../types/frame';
+import {
+  FALLBACK_LINE_HEIGHT_RATIO,
+  needsFallbackFont,
+} from '../image/fallbackFont';
 import { listLongestWords } from '../image/fontSizeSearch';
 
-export interface SlideTypography {
+interface SlideTypography {
   /** The size to use if it fits. */
   preferredFontSize: number;
   lineHeightRatio: number;
@@ -10,6 +14,7 @@ export interface SlideTypography {
   isDense: boolean;
 }
 
+const LINE_HEIGHT_RATIO = 1.45;
 const MIN_LEGIBLE_FONT_SIZE = 16;
 /** At larger scales a page would hold only a few words. */
 const MAX_FONT_SCALE = 1.5;
@@ -24,8 +29,6 @@ const MAX_DENSE_LINE_WIDTH_EM = 42;
 const WIDE_WORD_MARGIN = 1.3;
 /** Han, kana, Hangul, full-width forms and emoji. */
 const WIDE_CHARACTER = /[\u2E80-\uD7FF\uFF00-\uFFEF\u{10000}-\u{10FFFF}]/u;
-/** Letters that Literata lacks. The system's fallback fonts have taller lines. */
-const FALLBACK_SCRIPT = /[\u0530-\u1DFF\u2E80-\uD7FF\uFB1D-\uFEFC]/;
 
 export function estimateWidthEm(text: string): number {
   let widthEm = 0;
@@ -36,7 +39,9 @@ export function estimateWidthEm(text: string): number {
 }
 
 export function getLineHeightRatio(text: string): number {
-  return FALLBACK_SCRIPT.test(text) ? 1.6 : 1.45;
+  return needsFallbackFont(text)
+    ? FALLBACK_LINE_HEIGHT_RATIO
+    : LINE_HEIGHT_RATIO;
 }
 
 export function getMinLegibleFontSize({ fontScale }: TextArea): number {

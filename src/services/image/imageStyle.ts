@@ -20,7 +20,7 @@ import { getQuoteGradient } from '../../utils/gradient';
 import { definePreference } from '../settings';
 import { getTextContrast, MIN_TEXT_CONTRAST } from './textColor';
 
-export type StoredImageStyle = ImageStyle<ColorBackground>;
+type StoredImageStyle = ImageStyle<ColorBackground>;
 
 const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/i);
 

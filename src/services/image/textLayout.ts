@@ -19,13 +19,10 @@ import type {
 } from '../../types/image';
 import type { Quote } from '../../types/quote';
 import { countCodePoints, isRightToLeft } from '../../utils/text';
+import { FALLBACK_LINE_HEIGHT_RATIO, needsFallbackFont } from './fallbackFont';
 
 export type ImageQuote = Pick<Quote, 'text' | 'author' | 'source'>;
 
-/** Letters that the bundled faces lack. The system's fallback fonts have taller lines. */
-const FALLBACK_SCRIPT =
-  /[\u0530-\u1DFF\u2E80-\uD7FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
-const FALLBACK_LINE_HEIGHT_RATIO = 1.6;
 const EMOJI = /\p{Emoji_Presentation}/u;
 const EMOJI_LINE_HEIGHT_RATIO = 1.3;
 const CLAUSE_END = /[，。；！？](?=\p{L})/gu;
@@ -104,7 +101,7 @@ export function createTextLayout(
     splitShortClauses(quote.text),
     area.height / MIN_LINE_HEIGHT,
   );
-  const usesFallbackFont = FALLBACK_SCRIPT.test(text);
+  const usesFallbackFont = needsFallbackFont(text);
   const isUppercase = font.isUppercase && length <= MAX_UPPERCASE_LENGTH;
   return {
     templateId,

@@ -14,7 +14,7 @@ const requestLogSchema = z.object({
   consecutiveFailureCount: z.number(),
 });
 
-export type RequestLog = z.infer<typeof requestLogSchema>;
+type RequestLog = z.infer<typeof requestLogSchema>;
 
 /** Stored, so that reopening the frame or the app does not reset the limit. */
 const REQUEST_LOG_SETTING = defineSetting(

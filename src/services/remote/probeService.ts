@@ -22,7 +22,7 @@ import {
  */
 
 /** Tests and voice samples send this text instead of one of the user's quotes. */
-export const SAMPLE_QUOTE_TEXT =
+const SAMPLE_QUOTE_TEXT =
   'A journey of a thousand miles begins with a single step.';
 
 export type ServiceOptionField = 'model' | 'voiceId';

@@ -6,7 +6,7 @@ export const MIN_FAVORITE_POOL_SIZE = 5;
 export const MAX_EXCLUDED_COUNT = 7;
 export const PLAN_DAY_COUNT = 90;
 
-export interface RotationInput {
+interface RotationInput {
   /** The start of the rotation queue. It is the whole pool when that is shorter than the plan. */
   queuedQuoteIds: string[];
   /** The most recent first. */

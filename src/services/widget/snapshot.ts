@@ -12,7 +12,7 @@ import type { ServiceContext } from '../context';
 import type { WidgetPlan } from './planWidget';
 
 /** The code points that the largest widget can show in its smallest type. */
-export const MAX_WIDGET_TEXT_LENGTH = 600;
+const MAX_WIDGET_TEXT_LENGTH = 600;
 
 interface SnapshotWriter {
   mutex: Mutex;

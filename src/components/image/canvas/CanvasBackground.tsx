@@ -35,6 +35,8 @@ export function CanvasBackground({
           testID="background-photo"
           source={{ uri: background.uri }}
           resizeMode="cover"
+          // Android would otherwise halve a photo above 2,048 pixels. The picker bounds its size.
+          resizeMethod={background.kind === 'devicePhoto' ? 'none' : 'auto'}
           // Android would otherwise capture the photo partway through its fade.
           fadeDuration={0}
           onLoad={onPhotoLoad}

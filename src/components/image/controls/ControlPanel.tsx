@@ -69,7 +69,7 @@ export function ControlPanel({
             imageStyle={imageStyle}
             photos={photos}
             onSelect={background => {
-              photos.resetRequest();
+              photos.cancelRequest();
               onUpdate(style => applyBackground(style, background));
             }}
             onChange={handleChange}

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.md,
   },
-  track: { flex: 1, marginLeft: SPACING.md },
+  track: { flex: 1, marginLeft: SPACING.md, marginRight: SPACING.sm },
   slider: { height: MIN_TOUCH_SIZE },
-  value: { minWidth: 52, textAlign: 'right' },
+  value: { minWidth: 44, textAlign: 'right' },
 });
