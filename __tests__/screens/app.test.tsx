@@ -20,6 +20,15 @@ it('opens the library on Retry after the database failed to open', async () => {
   expect(await screen.findByText('No quotes yet')).toBeOnTheScreen();
 });
 
+it('says to free storage when a full disk keeps the database from opening', async () => {
+  const dependencies = createScreenDependencies();
+  jest
+    .spyOn(dependencies.sqlDriver, 'open')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+  render(<App dependencies={dependencies} />);
+  expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+});
+
 it('says to update the app when the database is of a newer version', async () => {
   const dependencies = createScreenDependencies();
   await (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { pressControl, renderApp } from '../support/renderApp';
 import { createSource } from '../support/testContext';
 
@@ -49,12 +50,20 @@ it('narrows the list to what is typed', async () => {
 it('opens the quotes of a book in page order', async () => {
   await openBrowse();
   await pressControl('Sources', 'radio');
-  await pressControl('Walden, Thoreau · 2 quotes');
+  await pressControl('Walden, 2 quotes · Thoreau');
   await screen.findByText('2 quotes · in page order');
   const texts = (await screen.findAllByText(/^On page/)).map(
     text => text.props.children,
   );
   expect(texts).toEqual(['On page nine', 'On page ninety']);
+});
+
+it('does not repeat the title of a book on its rows', async () => {
+  await openBrowse();
+  await pressControl('Sources', 'radio');
+  await pressControl(/^Walden/);
+  const row = await screen.findByRole('button', { name: /^On page ninety/ });
+  expect(row).not.toHaveTextContent(/Walden/);
 });
 
 it('renames an author', async () => {
@@ -79,6 +88,15 @@ it('shows the error of a blank name beside the field', async () => {
   const { user } = await openBrowse();
   await renameSeneca(user, ' ');
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+});
+
+it('announces the error of a field', async () => {
+  const { user } = await openBrowse();
+  await renameSeneca(user, ' ');
+  await screen.findByText('Enter a name.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Enter a name.',
+  );
 });
 
 it('moves the quotes of a deleted category to No category', async () => {

@@ -158,3 +158,8 @@ describe('rendering', () => {
     expect(listRenderedTexts()).toEqual([]);
   });
 });
+
+test('the view toggle has a fixed width, without which Yoga pushes the menu button off screen', async () => {
+  await renderApp({ quotes: [{ text: 'A line' }] });
+  expect(await screen.findByLabelText('View')).toHaveStyle({ width: 96 });
+});

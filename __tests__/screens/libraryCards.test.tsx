@@ -122,3 +122,18 @@ describe('under the Favorites filter', () => {
     expect(await screen.findByText('No favorites yet')).toBeVisible();
   });
 });
+
+test.each([
+  ['its notes', { notes: 'Read this for patience' }, ['patience']],
+  ['its category', { category: 'Patience' }, ['Patience']],
+  [
+    'the end of a long text, above that text',
+    { text: `${'Wait. '.repeat(100)}Have patience.` },
+    ['patience', 'patience'],
+  ],
+])('a card shows a match in %s', async (_field, fields, expectedHighlights) => {
+  await renderCards(1, () => fields);
+  await typeSearch('patience');
+  await screen.findByText('1 match');
+  expect(listHighlights()).toEqual(expectedHighlights);
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { SEARCH_DEBOUNCE_MS } from '../../src/constants/limits';
 import {
   expectRows,
@@ -120,4 +121,16 @@ test('a search that the filter leaves empty offers to search all quotes', async 
   await typeSearch('patience');
   await pressControl('Search all quotes');
   await expectRows([PATIENCE]);
+});
+
+test.each([
+  ['thyself', '1 match'],
+  ['zeppelin', 'No matches'],
+])('a search for "%s" announces "%s"', async (searchText, message) => {
+  await renderApp({ quotes: QUOTES });
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+  announce.mockClear();
+  await typeSearch(searchText);
+  await screen.findByText(message);
+  expect(announce).toHaveBeenCalledWith(message);
 });

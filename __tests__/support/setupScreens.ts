@@ -1,5 +1,7 @@
 import '@shopify/flash-list/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
+import { Platform } from 'react-native';
+import { version } from 'react-native/package.json';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -11,6 +13,13 @@ jest.mock(
 );
 
 setUpTests();
+
+// The preset reports version 1000.0.0, for which React Navigation uses the deprecated InteractionManager.
+const [major, minor, patch] = version.split('.').map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
+// The automatic cleanup first yields to the event loop, where pending timers would render outside act().
+afterEach(cleanupAsync);
 
 // Each test renders the whole app, which can take seconds on a busy machine.
 configure({ asyncUtilTimeout: 15000 });

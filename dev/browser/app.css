@@ -64,3 +64,8 @@ textarea {
     --safe-area: 24px 0 20px;
   }
 }
+
+/* A browser scrolls a clipped view to a field that takes the focus while its sheet slides in. A phone does not. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -1,3 +1,4 @@
+import { interceptReads } from '../support/libraryPage';
 import { defineScene } from './defineScene';
 
 async function openBrowse(page, app, kind = 'Authors') {
@@ -47,7 +48,7 @@ defineScene('browse-merge', async ({ page, app }) => {
 defineScene('browse-source-quotes', async ({ page, app }) => {
   await openBrowse(page, app, 'Sources');
   await page
-    .getByRole('button', { name: /\d quotes$/ })
+    .getByRole('button', { name: /^Walden/ })
     .first()
     .click();
   await page.getByText('in page order').waitFor();
@@ -63,4 +64,18 @@ defineScene('browse-empty', async ({ page, app }) => {
   await app.open();
   await page.getByRole('tab', { name: 'Browse' }).click();
   await page.getByText('No authors yet').waitFor();
+});
+
+defineScene('browse-error', async ({ page, app }) => {
+  await openBrowse(page, app);
+  await interceptReads(page, 'rejected');
+  await page.getByRole('radio', { name: 'Sources' }).click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+});
+
+defineScene('browse-rename-error', async ({ page, app }) => {
+  await openRenameSheet(page, app);
+  await page.getByRole('textbox', { name: 'Name' }).fill('');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByText('Enter a name.').waitFor();
 });

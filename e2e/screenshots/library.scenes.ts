@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
+import { UNDO_TIMEOUT_MS } from '../../src/constants/limits';
 import {
   getButton,
+  interceptReads,
   LONGEST_QUOTE,
   searchLibrary,
   showCards,
@@ -16,21 +18,13 @@ const RIGHT_TO_LEFT_QUOTE = {
   isPinned: true,
 };
 
-/** Makes each later read of a list of quotes hang or fail. */
-async function interceptQuoteReads(
-  page: Page,
-  outcome: 'pending' | 'rejected',
-): Promise<void> {
-  await page.evaluate(async readOutcome => {
-    const context = await window.preview.getContext();
-    context.database = context.database.withPlugin({
-      transformQuery: ({ node }) => node,
-      transformResult: () =>
-        readOutcome === 'pending'
-          ? new Promise(() => {})
-          : Promise.reject(new Error('disk I/O error')),
-    });
-  }, outcome);
+/** Keeps a toast on screen until every variant is captured. */
+async function disableLongTimers(page: Page): Promise<void> {
+  await page.evaluate(minDelayMs => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs = 0) =>
+      delayMs < minDelayMs ? setTimeout(callback, delayMs) : 0;
+  }, UNDO_TIMEOUT_MS);
 }
 
 async function openSampleLibrary(page: Page, app: PreviewApp): Promise<void> {
@@ -69,14 +63,14 @@ defineScene('library-backup-reminder', async ({ page, app }) => {
 
 defineScene('library-loading', async ({ page, app }) => {
   await openSampleLibrary(page, app);
-  await interceptQuoteReads(page, 'pending');
+  await interceptReads(page, 'pending');
   await page.getByRole('radio', { name: 'Cards' }).click();
   await page.getByLabel('Loading').waitFor();
 });
 
 defineScene('library-error', async ({ page, app }) => {
   await openSampleLibrary(page, app);
-  await interceptQuoteReads(page, 'rejected');
+  await interceptReads(page, 'rejected');
   await page.getByRole('checkbox', { name: 'Favorites' }).click();
   await getButton(page, 'Retry').waitFor();
 });
@@ -184,4 +178,50 @@ defineScene('library-cards-right-to-left', async ({ page, app }) => {
   await app.open();
   await app.controls.addQuotes([RIGHT_TO_LEFT_QUOTE]);
   await showCards(page);
+});
+
+defineScene('library-cards-notes-match', async ({ page, app }) => {
+  await app.open();
+  await app.controls.addQuotes([
+    {
+      text: 'No great thing is created suddenly.',
+      author: 'Epictetus',
+      category: 'Patience',
+      notes: 'Read this when I run out of patience.',
+    },
+  ]);
+  await showCards(page);
+  await searchLibrary(page, 'patien');
+  await page.getByText('1 match').waitFor();
+});
+
+defineScene('library-undo-toast', async ({ page, app }) => {
+  await openSampleLibrary(page, app);
+  await startSelection(page);
+  await getButton(page, 'Delete').click();
+  await disableLongTimers(page);
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await getButton(page, 'Undo').waitFor();
+});
+
+defineScene('library-filter-no-matches', async ({ page, app }) => {
+  await openSampleLibrary(page, app);
+  await getButton(page, 'Author').click();
+  await page
+    .getByRole('searchbox', { name: 'Find an author or category' })
+    .fill('zzz');
+  await page.getByText('No such author or category').waitFor();
+});
+
+defineScene('library-database-error', async ({ page, app }) => {
+  await app.open();
+  await page.evaluate(async () => {
+    const connection = await window.preview.dependencies.sqlDriver.open();
+    await connection.execute('PRAGMA user_version = 999', []);
+  });
+  await page.reload();
+  await page.getByText('Couldn’t open your library').waitFor();
 });

@@ -54,3 +54,20 @@ export async function getBox(
   }
   return box;
 }
+
+/** Makes each later read of the database hang or fail. */
+export async function interceptReads(
+  page: Page,
+  outcome: 'pending' | 'rejected',
+): Promise<void> {
+  await page.evaluate(async readOutcome => {
+    const context = await window.preview.getContext();
+    context.database = context.database.withPlugin({
+      transformQuery: ({ node }) => node,
+      transformResult: () =>
+        readOutcome === 'pending'
+          ? new Promise(() => {})
+          : Promise.reject(new Error('disk I/O error')),
+    });
+  }, outcome);
+}

@@ -20,13 +20,19 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
+/** Without an animation the stack hides the previous screen, whose list then loses its scroll offset. */
+const NO_TRANSITION: StackNavigationOptions = {
+  animation: 'none',
+  detachPreviousScreen: false,
+};
+
 /** Metro inlines each import where it is used, so `getComponent` loads a screen when it first opens. */
 export function RootStack(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const screenOptions: StackNavigationOptions = {
     headerShown: false,
     cardStyle: styles.card,
-    ...(isMotionReduced && { animation: 'none' }),
+    ...(isMotionReduced && NO_TRANSITION),
   };
   return (
     <Stack.Navigator screenOptions={screenOptions}>
@@ -41,7 +47,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen
         name="Frame"
         getComponent={() => FrameScreen}
-        options={{ animation: 'none', gestureEnabled: false }}
+        options={{ ...NO_TRANSITION, gestureEnabled: false }}
       />
       <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       <Stack.Screen name="Export" getComponent={() => ExportScreen} />

@@ -29,7 +29,7 @@ export function FacetQuotesScreen({
       <QuoteListView
         query={query}
         selection={selection}
-        tagField={facet.kind === 'author' ? 'category' : 'sourceDetail'}
+        facetKind={facet.kind}
         bottomInset={bottom}
         renderHeader={totalCount => (
           <View style={styles.header}>

@@ -13,6 +13,7 @@ import {
 } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import type { ToastAction } from '../../context/toast';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -30,12 +31,17 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-      keyboardOffset={-BOTTOM_OFFSET}
+      bottomOffset={Math.max(
+        bottom + BOTTOM_OFFSET,
+        keyboardHeight + SPACING.md,
+      )}
+      // The library's own keyboard avoidance works only on iOS.
+      avoidKeyboard={false}
       swipeable={false}
     />
   );

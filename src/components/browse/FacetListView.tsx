@@ -11,6 +11,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
+import { NoMatches } from '../search/NoMatches';
 import { FACET_KIND_TEXTS } from './facetKinds';
 import { FacetRow } from './FacetRow';
 
@@ -74,13 +75,10 @@ export function FacetListView({
   }
   if (searchText.trim() !== '') {
     return (
-      <EmptyState
-        icon="magnify"
-        title="No matches"
+      <NoMatches
         message="Check the spelling, or try fewer letters."
-      >
-        <Button label="Clear" variant="secondary" onPress={onClearSearch} />
-      </EmptyState>
+        onClear={onClearSearch}
+      />
     );
   }
   const { icon, plural, emptyMessage } = FACET_KIND_TEXTS[kind];

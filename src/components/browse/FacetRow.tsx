@@ -41,7 +41,7 @@ export const FacetRow = memo(function FacetRow({
       <ListRow
         {...getTileProps(facet)}
         title={label}
-        subtitle={[facet.author, formatCount(facet.quoteCount, 'quote')]
+        subtitle={[formatCount(facet.quoteCount, 'quote'), facet.author]
           .filter(Boolean)
           .join(' · ')}
         numberOfLines={2}

@@ -46,6 +46,12 @@ export function RenameForm({
     },
   });
 
+  function handleSubmit(): void {
+    if (!renaming.isPending) {
+      renaming.mutate();
+    }
+  }
+
   return (
     <View style={styles.form}>
       <TextField
@@ -61,12 +67,12 @@ export function RenameForm({
           setName(text);
           renaming.reset();
         }}
-        onSubmitEditing={() => renaming.mutate()}
+        onSubmitEditing={handleSubmit}
       />
       <Button
         label="Save"
         isLoading={renaming.isPending}
-        onPress={renaming.mutate}
+        onPress={handleSubmit}
       />
     </View>
   );

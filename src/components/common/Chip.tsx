@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 34,
     paddingHorizontal: 12,
+    paddingVertical: 2,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },

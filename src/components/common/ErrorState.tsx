@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { UserFacingError } from '../../utils/errors';
+import { getErrorMessage } from '../../utils/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -14,10 +14,10 @@ export function ErrorState({
   error,
   onRetry,
 }: ErrorStateProps): ReactElement {
-  const message =
-    error instanceof UserFacingError
-      ? error.message
-      : 'Nothing was changed or removed. Please try again.';
+  const message = getErrorMessage(
+    error,
+    'Nothing was changed or removed. Please try again.',
+  );
   return (
     <EmptyState
       icon="alert-circle-outline"

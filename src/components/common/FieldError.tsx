@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -10,6 +11,7 @@ export function FieldError({
 }: {
   message?: string | null;
 }): ReactElement | null {
+  useAnnouncement(message ?? null);
   if (!message) {
     return null;
   }
@@ -18,7 +20,6 @@ export function FieldError({
       <Icon name="alert-circle-outline" size={18} color="danger" />
       <AppText
         role="alert"
-        aria-live="polite"
         variant="caption"
         color="danger"
         style={styles.message}

@@ -1,5 +1,6 @@
 import {
   useEffect,
+  useLayoutEffect,
   type ReactElement,
   type ReactNode,
   type RefObject,
@@ -43,8 +44,12 @@ export function Overlay({
   const isTopmost = useOverlayRegistration(isOpen);
   useBackButton(isTopmost, onClose);
 
-  useEffect(() => {
+  // A passive effect could run after a field of the overlay has taken the focus, and would blur it.
+  useLayoutEffect(() => {
     Keyboard.dismiss();
+  }, []);
+
+  useEffect(() => {
     const timer = setTimeout(
       () => titleRef.current && moveScreenReaderFocus?.(titleRef.current),
       MOTION_DURATION_MS,

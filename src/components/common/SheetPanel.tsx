@@ -23,6 +23,7 @@ import {
   SPACING,
 } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -55,6 +56,7 @@ export function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardHeight();
   const sheetRef = useRef<BottomSheet>(null);
   const titleRef = useRef<Text>(null);
   const animatedIndex = useSharedValue(-1);
@@ -76,6 +78,7 @@ export function SheetPanel({
 
   const isTall = size === 'tall';
   const topInset = insets.top + TOP_MARGIN;
+  const maxHeight = height - topInset - HANDLE_HEIGHT - keyboardHeight;
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.md };
   const header = (
     <View style={styles.header}>
@@ -142,12 +145,7 @@ export function SheetPanel({
           </View>
         ) : (
           <BottomSheetView>
-            <View
-              style={[
-                { maxHeight: height - topInset - HANDLE_HEIGHT },
-                bottomPadding,
-              ]}
-            >
+            <View style={[{ maxHeight }, bottomPadding]}>
               {header}
               <ScrollView
                 keyboardShouldPersistTaps="handled"

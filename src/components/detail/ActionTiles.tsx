@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 2,
     paddingVertical: 12,

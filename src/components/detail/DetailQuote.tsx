@@ -9,7 +9,7 @@ import { isRightToLeft } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
-import { QuoteMark } from '../quote/QuoteMark';
+import { OpeningMark } from '../quote/OpeningMark';
 import { QuoteText } from '../quote/QuoteText';
 
 /** The full quote. Its author and category open their other quotes. */
@@ -20,11 +20,11 @@ export function DetailQuote({ quote }: { quote: Quote }): ReactElement {
   const author = quote.author ?? UNKNOWN_AUTHOR_LABEL;
   return (
     <View style={styles.quote}>
-      <View style={isRightToLeft(text) && styles.mirroredMark}>
-        <QuoteMark color={colors.primary} />
-      </View>
+      <OpeningMark text={text} color={colors.primary} />
       <QuoteText selectable text={text} size="display" />
-      <View style={styles.attribution}>
+      <View
+        style={[styles.attribution, isRightToLeft(text) && styles.reversed]}
+      >
         <Touchable
           accessibilityHint="Shows this author’s quotes"
           onPress={() =>
@@ -56,13 +56,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.sm,
   },
-  mirroredMark: { transform: [{ scaleX: -1 }] },
   attribution: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  reversed: { flexDirection: 'row-reverse' },
   link: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

@@ -28,7 +28,7 @@ export function LibraryMenu({
       items={[
         {
           title: 'Photo frame',
-          icon: 'image-outline',
+          icon: 'panorama-outline',
           onPress: () => navigation.navigate('Frame', { trigger: 'menu' }),
         },
         {

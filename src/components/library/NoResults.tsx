@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { isFilterActive } from '../../services/libraryFilter';
 import type { QuoteQuery } from '../../types/library';
 import { truncateText } from '../../utils/text';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { NoMatches } from '../search/NoMatches';
 
 interface NoResultsProps {
   query: QuoteQuery;
@@ -37,30 +36,22 @@ export function NoResults({
     const isFiltered = isFilterActive(filter);
     const shownText = truncateText(searchText, MAX_SHOWN_SEARCH_LENGTH);
     return (
-      <KeyboardAvoidingView
-        automaticOffset
-        behavior="padding"
-        style={styles.container}
+      <NoMatches
+        onClear={onClearSearch}
+        message={
+          isFiltered
+            ? `Nothing for “${shownText}” with these filters.`
+            : `Nothing for “${shownText}”.\nTry fewer or shorter words.`
+        }
       >
-        <EmptyState
-          icon="magnify"
-          title="No matches"
-          message={
-            isFiltered
-              ? `Nothing for “${shownText}” with these filters.`
-              : `Nothing for “${shownText}”.\nTry fewer or shorter words.`
-          }
-        >
-          <Button label="Clear" variant="secondary" onPress={onClearSearch} />
-          {isFiltered && (
-            <Button
-              label="Search all quotes"
-              variant="text"
-              onPress={onClearFilter}
-            />
-          )}
-        </EmptyState>
-      </KeyboardAvoidingView>
+        {isFiltered && (
+          <Button
+            label="Search all quotes"
+            variant="text"
+            onPress={onClearFilter}
+          />
+        )}
+      </NoMatches>
     );
   }
   const hasFacets = isFilterActive({ ...filter, isFavoritesOnly: false });
@@ -74,7 +65,3 @@ export function NoResults({
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});

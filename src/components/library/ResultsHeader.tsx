@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { isFilterActive } from '../../services/libraryFilter';
 import type { QuoteQuery } from '../../types/library';
 import { formatCount, formatNumber } from '../../utils/format';
@@ -17,12 +18,12 @@ export function ResultsHeader({
   totalCount,
   accessory,
 }: ResultsHeaderProps): ReactElement {
+  const title = formatTitle(query, totalCount);
+  const isNarrowed = query.searchText !== '' || isFilterActive(query.filter);
+  useAnnouncement(isNarrowed ? title : null);
   return (
-    <View aria-live="polite" style={styles.header}>
-      <SectionHeader
-        title={formatTitle(query, totalCount)}
-        accessory={accessory}
-      />
+    <View style={styles.header}>
+      <SectionHeader title={title} accessory={accessory} />
     </View>
   );
 }

@@ -28,6 +28,7 @@ export function ViewControls({
         segments={SEGMENTS}
         value={viewMode}
         onChange={onChangeViewMode}
+        style={styles.toggle}
       />
       <IconButton
         icon="dots-vertical"
@@ -44,4 +45,6 @@ const styles = StyleSheet.create({
     marginRight: -SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  // Without a width, Yoga lets the growing segments take the whole header.
+  toggle: { width: 96 },
 });

@@ -14,9 +14,10 @@ import type { SearchTerm } from '../../utils/searchQuery';
 import { AppText } from '../common/AppText';
 import { GradientFill } from '../common/GradientFill';
 import { Touchable } from '../common/Touchable';
+import { HiddenMatches } from '../search/HiddenMatches';
 import { HighlightedText, markMatches } from '../search/HighlightedText';
 import { CardScrollView } from './CardScrollView';
-import { QuoteMark } from './QuoteMark';
+import { OpeningMark } from './OpeningMark';
 import { QuoteText } from './QuoteText';
 
 interface GradientQuoteCardProps {
@@ -50,7 +51,10 @@ export function GradientQuoteCard({
   const bodyStyle = [styles.body, isCompact && styles.compactBody];
   const content = (
     <>
-      {!isCompact && <QuoteMark color={colors.onGradient} />}
+      {!isCompact && (
+        <OpeningMark text={quote.text} color={colors.onGradient} />
+      )}
+      {searchTerms && <HiddenMatches quote={quote} searchTerms={searchTerms} />}
       <View style={styles.text}>
         <QuoteText
           text={quote.text}

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import type { FacetKind } from '../../types/library';
 import type { Quote } from '../../types/quote';
 import type { SearchTerm } from '../../utils/searchQuery';
 import { QuoteRow } from './QuoteRow';
@@ -8,7 +9,7 @@ import { FavoriteToggle } from './QuoteToggles';
 
 interface QuoteListItemProps {
   quote: Quote;
-  tagLabel: string | null;
+  facetKind: FacetKind | undefined;
   searchTerms: SearchTerm[] | undefined;
   isSelecting: boolean;
   isSelected: boolean;
@@ -19,7 +20,7 @@ interface QuoteListItemProps {
 /** Memoized, so that a change to one quote renders one row. */
 export const QuoteListItem = memo(function QuoteListItemContent({
   quote,
-  tagLabel,
+  facetKind,
   searchTerms,
   isSelecting,
   isSelected,
@@ -27,11 +28,13 @@ export const QuoteListItem = memo(function QuoteListItemContent({
   onToggleSelection,
 }: QuoteListItemProps): ReactElement {
   const onPress = isSelecting ? onToggleSelection : onOpen;
+  const isTagDetail = facetKind === 'category' || facetKind === 'source';
   return (
     <View testID="quote-row" style={styles.item}>
       <QuoteRow
         quote={quote}
-        tagLabel={tagLabel}
+        tagLabel={isTagDetail ? quote.source?.detail ?? null : quote.category}
+        isSourceTitleHidden={facetKind === 'source'}
         searchTerms={searchTerms}
         role={isSelecting ? 'checkbox' : 'button'}
         isChecked={isSelected}

@@ -12,7 +12,7 @@ import { useQuoteList } from '../../hooks/usePagedLists';
 import type { QuoteSelection } from '../../hooks/useQuoteSelection';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSearchTerms } from '../../hooks/useSearchTerms';
-import type { QuoteQuery } from '../../types/library';
+import type { FacetKind, QuoteQuery } from '../../types/library';
 import type { Quote } from '../../types/quote';
 import { LoadingState } from '../common/LoadingState';
 import { LibraryErrorState } from './LibraryErrorState';
@@ -29,8 +29,8 @@ interface QuoteListViewProps {
   renderHeader?: (totalCount: number, loadedQuery: QuoteQuery) => ReactElement;
   /** Floats over the results, but not over an empty or error state, whose buttons it could cover. */
   floatingButton?: ReactElement;
-  /** What the tag of a row shows. */
-  tagField?: 'category' | 'sourceDetail';
+  /** The field that all results share. A row shows the page in place of a shared category or source. */
+  facetKind?: FacetKind;
   /** The height of the home bar, on a screen without a tab bar. */
   bottomInset?: number;
 }
@@ -49,7 +49,7 @@ export function QuoteListView({
   emptyState,
   renderHeader,
   floatingButton,
-  tagField = 'category',
+  facetKind,
   bottomInset = 0,
 }: QuoteListViewProps): ReactElement {
   const navigation = useRootNavigation();
@@ -77,9 +77,7 @@ export function QuoteListView({
     ({ item }) => (
       <QuoteListItem
         quote={item}
-        tagLabel={
-          tagField === 'category' ? item.category : item.source?.detail ?? null
-        }
+        facetKind={facetKind}
         searchTerms={searchTerms}
         isSelecting={isActive}
         isSelected={selectedIds.has(item.id)}
@@ -87,7 +85,7 @@ export function QuoteListView({
         onToggleSelection={toggleQuote}
       />
     ),
-    [tagField, searchTerms, isActive, selectedIds, openQuote, toggleQuote],
+    [facetKind, searchTerms, isActive, selectedIds, openQuote, toggleQuote],
   );
 
   function renderContent(): ReactElement {

@@ -13,13 +13,15 @@ import { Icon } from '../common/Icon';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { HighlightedText, markMatches } from '../search/HighlightedText';
-import { NotesExcerpt } from '../search/NotesExcerpt';
+import { MatchExcerpt } from '../search/MatchExcerpt';
 import { QuoteText } from './QuoteText';
 
 interface QuoteRowProps {
   quote: QuoteInput;
   /** The text of the tag. Defaults to the category. */
   tagLabel?: string | null;
+  /** For a list whose quotes all have the same source. */
+  isSourceTitleHidden?: boolean;
   searchTerms?: SearchTerm[];
   /** Without it the row is read-only. */
   onPress?: () => void;
@@ -31,6 +33,13 @@ interface QuoteRowProps {
   accessory?: ReactNode;
 }
 
+interface QuoteRowDetailsProps {
+  author: string | null;
+  sourceTitle: string | null;
+  tagLabel: string | null;
+  searchTerms: SearchTerm[] | undefined;
+}
+
 const MAX_LINE_COUNT = 5;
 const MAX_EXCERPT_LENGTH = 170;
 const BORDER_WIDTH = 2;
@@ -38,6 +47,7 @@ const BORDER_WIDTH = 2;
 export function QuoteRow({
   quote,
   tagLabel = quote.category,
+  isSourceTitleHidden = false,
   searchTerms,
   onPress,
   onLongPress,
@@ -49,10 +59,16 @@ export function QuoteRow({
   const isCheckable = role !== 'button';
   const content = (
     <>
-      <QuoteRowText text={quote.text} searchTerms={searchTerms} />
-      {searchTerms && quote.notes !== null && (
-        <NotesExcerpt notes={quote.notes} searchTerms={searchTerms} />
-      )}
+      <View style={styles.texts}>
+        <QuoteRowText text={quote.text} searchTerms={searchTerms} />
+        {searchTerms && quote.notes !== null && (
+          <MatchExcerpt
+            icon="note-text-outline"
+            text={quote.notes}
+            searchTerms={searchTerms}
+          />
+        )}
+      </View>
       <View
         style={[
           styles.footer,
@@ -60,7 +76,8 @@ export function QuoteRow({
         ]}
       >
         <QuoteRowDetails
-          quote={quote}
+          author={quote.author}
+          sourceTitle={isSourceTitleHidden ? null : quote.source?.title ?? null}
           tagLabel={tagLabel}
           searchTerms={searchTerms}
         />
@@ -127,13 +144,14 @@ function QuoteRowText({
 }
 
 function QuoteRowDetails({
-  quote,
+  author: authorName,
+  sourceTitle,
   tagLabel,
   searchTerms,
-}: Pick<QuoteRowProps, 'quote' | 'tagLabel' | 'searchTerms'>): ReactElement {
+}: QuoteRowDetailsProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const author = markMatches(quote.author ?? '', searchTerms);
-  const title = markMatches(quote.source?.title ?? '', searchTerms);
+  const author = markMatches(authorName ?? '', searchTerms);
+  const title = markMatches(sourceTitle ?? '', searchTerms);
   const tag = markMatches(tagLabel ?? '', searchTerms);
   const hasMatch = author.highlights.length + title.highlights.length > 0;
   return (
@@ -168,6 +186,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md - BORDER_WIDTH,
     borderRadius: RADIUS.card,
   },
+  texts: { gap: SPACING.sm },
   footer: {
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE + SPACING.xs,

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   COMPACT_FONT_SCALE,
   RADIUS,
@@ -9,6 +9,7 @@ import {
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { showErrorToast, showToast } from '../../context/toast';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useQuoteActions } from '../../hooks/useQuoteActions';
 import {
@@ -53,6 +54,13 @@ export function SelectionBar({
   const isEmpty = quoteIds.length === 0;
   const areFavorites =
     !isEmpty && selectedQuotes.every(quote => quote.isFavorite);
+  const selectedCountText = `${formatNumber(quoteIds.length)} selected`;
+
+  useAnnouncement(selectedCountText);
+  // The keyboard of a search would cover the bar.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   function finishAction(action: Promise<void>, message: string): void {
     action.then(() => {
@@ -100,35 +108,32 @@ export function SelectionBar({
     >
       <IconButton icon="close" label="Cancel selection" onPress={onEnd} />
       <AppText
-        aria-live="polite"
         variant="labelStrong"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.count}
       >
-        {formatNumber(quoteIds.length)} selected
+        {selectedCountText}
       </AppText>
-      <View style={styles.actions}>
-        <SelectionAction
-          label="Category"
-          accessibilityLabel="Set category"
-          icon="tag-outline"
-          isDisabled={isEmpty}
-          onPress={categorySheet.open}
-        />
-        <SelectionAction
-          label={areFavorites ? 'Unfavorite' : 'Favorite'}
-          icon={areFavorites ? 'heart-off-outline' : 'heart-outline'}
-          isDisabled={isEmpty}
-          onPress={handleFavorite}
-        />
-        <SelectionAction
-          label="Delete"
-          icon="trash-can-outline"
-          color="danger"
-          isDisabled={isEmpty}
-          onPress={handleDelete}
-        />
-      </View>
+      <SelectionAction
+        label="Category"
+        accessibilityLabel="Set category"
+        icon="tag-outline"
+        isDisabled={isEmpty}
+        onPress={categorySheet.open}
+      />
+      <SelectionAction
+        label={areFavorites ? 'Unfavorite' : 'Favorite'}
+        icon={areFavorites ? 'heart-off-outline' : 'heart-outline'}
+        isDisabled={isEmpty}
+        onPress={handleFavorite}
+      />
+      <SelectionAction
+        label="Delete"
+        icon="trash-can-outline"
+        color="danger"
+        isDisabled={isEmpty}
+        onPress={handleDelete}
+      />
       <SetCategorySheet
         isOpen={categorySheet.isOpen}
         onClose={categorySheet.close}
@@ -178,8 +183,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: SHADOWS.floating,
   },
-  count: { flexShrink: 1 },
-  actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  count: { flexGrow: 1, flexShrink: 1 },
   action: {
     flexGrow: 1,
     alignItems: 'center',

@@ -26,6 +26,9 @@
     <!--
       usesCleartextTraffic is for servers on the local network. A network security configuration
       cannot express address ranges, so the app restricts http to local hosts in TypeScript.
+
+      supportsRtl is off because the interface is in English. With it, a phone set to Arabic or
+      Hebrew mirrors the layout and aligns right-to-left quotes to the left.
     -->
     <application
         android:name=".MainApplication"
@@ -34,7 +37,7 @@
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:roundIcon="@mipmap/ic_launcher_round"
-        android:supportsRtl="true"
+        android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="true">
 

@@ -5,31 +5,34 @@ import { useTheme } from '../../context/ThemeContext';
 import { createExcerpt } from '../../utils/excerpt';
 import type { SearchTerm } from '../../utils/searchQuery';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 import { HighlightedText, markMatches } from './HighlightedText';
 
-interface NotesExcerptProps {
-  notes: string;
+interface MatchExcerptProps {
+  /** Names the field that `text` comes from. */
+  icon: IconName;
+  text: string;
   searchTerms: SearchTerm[];
 }
 
 const MAX_EXCERPT_LENGTH = 72;
 
-/** Renders nothing unless `notes` has a match. */
-export function NotesExcerpt({
-  notes,
+/** Renders nothing unless `text` has a match. */
+export function MatchExcerpt({
+  icon,
+  text,
   searchTerms,
-}: NotesExcerptProps): ReactElement | null {
+}: MatchExcerptProps): ReactElement | null {
   const { colors } = useTheme();
-  const markedNotes = markMatches(notes, searchTerms);
-  if (markedNotes.highlights.length === 0) {
+  const markedText = markMatches(text, searchTerms);
+  if (markedText.highlights.length === 0) {
     return null;
   }
   return (
     <View style={[styles.excerpt, { backgroundColor: colors.background }]}>
-      <Icon name="note-text-outline" size={18} color="textMuted" />
+      <Icon name={icon} size={18} color="textMuted" />
       <AppText variant="caption" color="textMuted" style={styles.text}>
-        <HighlightedText {...createExcerpt(markedNotes, MAX_EXCERPT_LENGTH)} />
+        <HighlightedText {...createExcerpt(markedText, MAX_EXCERPT_LENGTH)} />
       </AppText>
     </View>
   );
@@ -39,7 +42,6 @@ const styles = StyleSheet.create({
   excerpt: {
     flexDirection: 'row',
     gap: SPACING.sm,
-    marginTop: SPACING.sm,
     padding: SPACING.sm,
     borderRadius: SPACING.sm,
   },
