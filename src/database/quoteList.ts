@@ -148,17 +148,17 @@ function choosePageIndex(selection: SortedSelection): string {
 }
 
 /** Returns the index that is likely to hold the fewest candidates. */
-function chooseFilterIndex({ filter }: QuoteSelection): string {
+function chooseFilterIndex({ terms, filter }: QuoteSelection): string {
   if (filter.sourceKey !== null) {
     return 'quote_by_source';
+  }
+  if (terms.length > 0) {
+    return 'quote_by_row';
   }
   if (filter.authorKeys.length > 0) {
     return 'quote_by_author';
   }
-  if (filter.isFavoritesOnly) {
-    return 'quote_by_favorite';
-  }
-  return filter.categoryKeys.length > 0 ? 'quote_by_category' : 'quote_by_row';
+  return filter.isFavoritesOnly ? 'quote_by_favorite' : 'quote_by_category';
 }
 
 function createFromClause(
