@@ -31,10 +31,8 @@ export async function renderApp({
     context = readyContext;
   };
   render(<App dependencies={dependencies} onReady={onReady} />);
-  await screen.findByRole('tab', {
-    name: 'Library',
-    includeHiddenElements: true,
-  });
+  // A share or a draft can already cover the tabs, and `name` never matches a hidden element.
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
   return { context, dependencies, quoteIds, user: userEvent.setup() };
 }
 
