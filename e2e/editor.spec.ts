@@ -92,3 +92,20 @@ test('the Next key moves to the following field', async ({ page, app }) => {
 
   await expect(getField(page, 'Category')).toBeFocused();
 });
+
+test('the selected source type is scrolled into view', async ({
+  page,
+  app,
+}) => {
+  await app.open();
+  const [quoteId] = await app.controls.addQuotes([
+    { text: QUOTE_TEXT, source: { type: 'other', title: 'A lecture' } },
+  ]);
+  await app.controls.sendLink(`epigraph://quote/${quoteId}`);
+
+  await pressButton(page, 'Edit');
+
+  await expect(page.getByRole('radio', { name: 'Other' })).toBeInViewport({
+    ratio: 1,
+  });
+});

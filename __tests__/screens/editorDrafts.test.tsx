@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { deleteQuotes } from '../../src/services/deleteQuotes';
 import { storeDraft } from '../../src/services/editor/drafts';
 import { EMPTY_FORM_VALUES } from '../../src/services/editor/formValues';
@@ -37,6 +38,18 @@ async function renderSharedText(text = SHARED_TEXT) {
   await screen.findByLabelText('Quote');
   return app;
 }
+
+test('the keyboard cannot reopen over the discard question', async () => {
+  await renderNewQuote();
+  await fillFields({ Quote: TEXT });
+  await pressControl('Cancel');
+  await screen.findByText('Discard this quote?');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await act(async () => DeviceEventEmitter.emit('keyboardWillShow', {}));
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
 
 describe('drafts', () => {
   test('a draft reopens after the app ends in the background', async () => {

@@ -67,6 +67,40 @@ describe('pasteText', () => {
     });
   });
 
+  test.each([
+    [null, 'book'],
+    ['magazine', 'magazine'],
+  ])(
+    'a title with the type %s selected gives %s',
+    (sourceType, expectedType) => {
+      const { values } = pasteText(createValues({ sourceType }), CREDITED_TEXT);
+
+      expect(values.sourceType).toBe(expectedType);
+    },
+  );
+
+  test.each([
+    ['Jane Austen', ''],
+    ['Thoreau', 'Typed title'],
+    ['', 'Typed title'],
+  ])(
+    'after the author "%s", a credit without a title leaves the title "%s"',
+    (author, expectedTitle) => {
+      const { values } = pasteText(
+        createValues({ author, sourceTitle: 'Typed title' }),
+        '“Simplify, simplify.” — Henry Thoreau',
+      );
+
+      expect(values.sourceTitle).toBe(expectedTitle);
+    },
+  );
+
+  test('a dash inside quotation marks starts no credit', () => {
+    const text = '"I have found it. — Good Lord"';
+
+    expect(pasteText(EMPTY_FORM_VALUES, text).values.text).toBe(text);
+  });
+
   test('the credit of another work replaces the whole source', () => {
     const { values } = pasteText(
       createValues({

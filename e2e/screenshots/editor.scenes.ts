@@ -90,7 +90,9 @@ defineScene('editor-pin-limit', async ({ page, app }) => {
   await fillField(page, 'Notes', 'Read on the train home.');
   await page.getByRole('switch', { name: 'Pinned' }).click();
   await page.getByText('Unpin one first.').waitFor();
-  await page.getByRole('button', { name: 'Save and add another' }).focus();
+  await page
+    .getByRole('button', { name: 'Save and add another' })
+    .scrollIntoViewIfNeeded();
 });
 
 defineScene('editor-duplicate', async ({ page, app }) => {
@@ -116,6 +118,21 @@ defineScene('editor-draft-recovered', async ({ page, app }) => {
   await waitForStoredDraft(page, 'Letter 101');
   await app.open();
   await page.getByText('Your unsaved draft is back.').waitFor();
+});
+
+defineScene('editor-original-deleted', async ({ page, app }) => {
+  const [quoteId] = await app.open({ library: 'sample' });
+  await app.controls.sendLink(`epigraph://quote/${quoteId}`);
+  await pressButton(page, 'Edit');
+  await fillField(page, 'Quote', QUOTE_TEXT);
+  await app.controls.sendLink(`epigraph://quote/${quoteId}`);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Delete');
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await page.getByText('The original was deleted.').waitFor();
 });
 
 defineScene('editor-find-source', async ({ page, app }) => {

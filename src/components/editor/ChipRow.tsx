@@ -1,16 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 
 interface ChipRowProps {
   label: string;
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 /** One scrolling line of chips, which extends over the horizontal padding of its card. */
-export function ChipRow({ label, children }: ChipRowProps): ReactElement {
+export function ChipRow({ label, children, ref }: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       role="group"
       aria-label={label}

@@ -59,6 +59,7 @@ export function EditorForm({
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={KEYBOARD_OFFSET}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,

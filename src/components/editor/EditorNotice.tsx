@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -19,6 +20,7 @@ export function EditorNotice({
 }: EditorNoticeProps): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
+  useAnnouncement(message);
   return (
     <View
       style={[
@@ -30,7 +32,6 @@ export function EditorNotice({
       {!isLargeText && <Icon name={icon} size={20} color="primary" />}
       <AppText
         role="status"
-        aria-live="polite"
         variant="label"
         style={[styles.message, !isLargeText && styles.rowMessage]}
       >

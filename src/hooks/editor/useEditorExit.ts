@@ -5,6 +5,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useConfirmation } from '../../context/ConfirmContext';
 import { useRootNavigation } from '../useRootNavigation';
 
@@ -35,6 +36,10 @@ export function useEditorExit({
   const isExiting = exitAction !== null;
 
   usePreventRemove(hasUnsavedChanges && !isExiting, async ({ data }) => {
+    // After a prevented back gesture the stack refocuses the field, and the keyboard would cover the dialog.
+    const subscription = Keyboard.addListener('keyboardWillShow', () =>
+      Keyboard.dismiss(),
+    );
     const isConfirmed = await requestConfirmation({
       title: isEditing ? 'Discard your changes?' : 'Discard this quote?',
       message: isEditing
@@ -44,6 +49,7 @@ export function useEditorExit({
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
+    subscription.remove();
     if (isConfirmed) {
       await onDiscard();
       setExitAction(data.action);

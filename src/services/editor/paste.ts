@@ -1,5 +1,5 @@
-import { splitAttribution } from '../../formats/attribution';
-import type { Source } from '../../types/quote';
+import { splitAttribution, type Attribution } from '../../formats/attribution';
+import type { Source, SourceType } from '../../types/quote';
 import { foldCase } from '../../utils/text';
 import {
   toSourceValues,
@@ -32,7 +32,7 @@ export function pasteText(values: FormValues, pastedText: string): PasteResult {
   }
   const splitValues = {
     ...values,
-    ...(attribution.source && mergeSource(values, attribution.source)),
+    ...mergeSource(values, attribution),
     text: appendLine(values.text, attribution.text),
     author: attribution.author ?? values.author,
   };
@@ -51,18 +51,46 @@ function appendLine(text: string, line: string): string {
   return text.trim() === '' ? line : `${text.trimEnd()}\n${line}`;
 }
 
-function mergeSource(values: SourceValues, source: Source): SourceValues {
-  const isAnotherWork =
-    source.title !== null &&
-    values.sourceTitle !== '' &&
-    foldCase(source.title) !== foldCase(values.sourceTitle);
-  const base = isAnotherWork ? toSourceValues(null) : values;
+function mergeSource(
+  values: FormValues,
+  attribution: Attribution,
+): SourceValues {
+  const { source } = attribution;
+  const base = isAnotherWork(values, attribution)
+    ? toSourceValues(null)
+    : values;
   return {
-    // `splitAttribution` reports `other` when the text does not reveal the type.
-    sourceType: source.type === 'other' ? base.sourceType : source.type,
-    sourceTitle: source.title ?? base.sourceTitle,
-    sourceDetail: source.detail ?? base.sourceDetail,
-    sourceUrl: source.url ?? base.sourceUrl,
+    sourceType: chooseSourceType(source, base.sourceType),
+    sourceTitle: source?.title ?? base.sourceTitle,
+    sourceDetail: source?.detail ?? base.sourceDetail,
+    sourceUrl: source?.url ?? base.sourceUrl,
     externalRef: base.externalRef,
   };
+}
+
+/** True when the source in `values`, which "Save and add another" keeps, is not that of `attribution`. */
+function isAnotherWork(
+  values: FormValues,
+  { author, source }: Attribution,
+): boolean {
+  if (source?.title && values.sourceTitle !== '') {
+    return foldCase(source.title) !== foldCase(values.sourceTitle);
+  }
+  // "Thoreau" and "Henry David Thoreau" are one author, and an empty name matches any.
+  const pastedAuthor = foldCase(author ?? '');
+  const typedAuthor = foldCase(values.author);
+  return (
+    !pastedAuthor.includes(typedAuthor) && !typedAuthor.includes(pastedAuthor)
+  );
+}
+
+/** `splitAttribution` reports `other` when the text does not reveal the type. A title then defaults to a book. */
+function chooseSourceType(
+  source: Source | null,
+  selectedType: SourceType | null,
+): SourceType | null {
+  if (source && source.type !== 'other') {
+    return source.type;
+  }
+  return selectedType ?? (source?.title ? 'book' : null);
 }
