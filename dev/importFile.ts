@@ -1,4 +1,4 @@
-import { UNKNOWN_FORMAT_MESSAGE } from '../src/formats/importErrors';
+import { UnknownFormatError } from '../src/formats/importErrors';
 import type { ServiceContext } from '../src/services/context';
 import { DEFAULT_IMPORT_CHOICES } from '../src/services/import/planImport';
 import { previewImport } from '../src/services/import/previewImport';
@@ -8,7 +8,6 @@ import type {
   ImportPreview,
   ImportResult,
 } from '../src/types/importPreview';
-import { UserFacingError } from '../src/utils/errors';
 import { type FileContent, toBytes } from './fakes/incomingShareQueue';
 
 /** Previews a file without a user. A file that needs an answer from the user is refused. */
@@ -17,14 +16,10 @@ export async function previewFile(
   content: FileContent,
 ): Promise<ImportPreview> {
   const outcome = await previewImport(context, toBytes(content));
-  switch (outcome.status) {
-    case 'preview':
-      return outcome;
-    case 'needsListConfirmation':
-      throw new UserFacingError(outcome.refusalMessage);
-    case 'needsColumnMapping':
-      throw new UserFacingError(UNKNOWN_FORMAT_MESSAGE);
+  if (outcome.status !== 'preview') {
+    throw new UnknownFormatError();
   }
+  return outcome;
 }
 
 /** Previews and saves a file, as the Import screen does. */

@@ -62,6 +62,8 @@ describe('Readwise', () => {
     ['a [link](https://example.org/a_(b)) here', 'a link here'],
     ['![](https://example.org/a.png)A caption', 'A caption'],
     ['2 * 3 * 4 and snake_case_name', '2 * 3 * 4 and snake_case_name'],
+    ['d**n it to h**l', 'd**n it to h**l'],
+    ['**T**he first word', 'The first word'],
     ['items[0](x)', 'items[0](x)'],
   ])('the Markdown "%s" becomes "%s"', async (markdown, text) => {
     expect(await importQuotes(`${HEADER}${markdown}`)).toMatchObject([
@@ -153,10 +155,50 @@ describe('a spreadsheet', () => {
     ).toMatchObject([{ category: 'life', notes: 'Tags: work' }]);
   });
 
-  test('an ambiguous date is dropped and its quote is kept', async () => {
-    const { records } = await importText('Quote,Date\nHi,01/02/2024');
+  test.each(['01/02/2024', '45356', 'March 2020', '11/19/63', '0044-03-15'])(
+    'the uncertain date %s joins the notes',
+    async date => {
+      const { records } = await importText(`Quote,Date\nHi,${date}`);
 
-    expect(records).toMatchObject([{ input: { text: 'Hi' }, createdAt: null }]);
+      expect(records).toMatchObject([
+        { input: { notes: `Date: ${date}` }, createdAt: null },
+      ]);
+    },
+  );
+
+  test('an unknown source type joins the notes', async () => {
+    expect(await importQuotes('Quote,Source type\nHi,Podcast')).toMatchObject([
+      { source: { type: 'other' }, notes: 'Source type: Podcast' },
+    ]);
+  });
+
+  test.each([
+    ['Total,1,', /a total/],
+    ['1,Grand total:,', /a total/],
+    ['Total: 25 quotes,,', /a total/],
+    ['#NAME?,Ann,4', /as a formula/],
+    ['QUOTE,AUTHOR,PAGE', /a heading/],
+  ])('the row "%s" is listed as left out', async (row, reason) => {
+    const { skipped } = await importText(`Quote,Author,Page\nHi,Bo,3\n${row}`);
+
+    expect(skipped).toMatchObject([
+      { recordNumber: 3, reason: expect.stringMatching(reason) },
+    ]);
+  });
+
+  test.each(['Total,Ann', 'Total war is hell.,'])(
+    'the row "%s" is a quote',
+    async row => {
+      expect(await importQuotes(`Quote,Author\n${row}`)).toHaveLength(1);
+    },
+  );
+
+  test('unknown columns that have values are named', async () => {
+    const { columnSelection } = await importText(
+      'Quote,Author,Rating,Mood,\nHi,Ann,5,,Unnamed',
+    );
+
+    expect(columnSelection?.unusedColumnNames).toEqual(['Rating', 'Column 5']);
   });
 
   test('another date in the column resolves an ambiguous one', async () => {

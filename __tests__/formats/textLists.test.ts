@@ -50,6 +50,22 @@ describe('a list', () => {
     ['numbers', '1. “Life speeds by.” — Seneca\n2. “Seize the day.” — Horace'],
     ['bullets', '- Life speeds by. — Seneca\n- Seize the day. — Horace'],
     [
+      'bullets from Word',
+      '•\tLife speeds by. — Seneca\n•\tSeize the day. — Horace',
+    ],
+    [
+      'indented numbers',
+      '\t1.\tLife speeds by. — Seneca\n\t2.\tSeize the day. — Horace',
+    ],
+    [
+      'checkboxes',
+      '- [ ] Life speeds by. — Seneca\n- [x] Seize the day. — Horace',
+    ],
+    [
+      'quoted CSV cells',
+      '"""Life speeds by."" - Seneca"\n"Seize the day. - Horace"',
+    ],
+    [
       'a title',
       'My favorite quotes\nLife speeds by. — Seneca\nSeize the day. — Horace',
     ],

@@ -53,6 +53,18 @@ describe('the start', () => {
     expect(screen.getByText('How to get your file')).toBeOnTheScreen();
   });
 
+  test('opens one picker for a double tap', async () => {
+    const { dependencies } = await openImportScreen();
+    const pickDocument = jest
+      .spyOn(dependencies.documentPicker, 'pickDocument')
+      .mockReturnValue(new Promise(() => undefined));
+
+    await pressControl('Choose a file');
+    await pressControl('Choose a file');
+
+    expect(pickDocument).toHaveBeenCalledTimes(1);
+  });
+
   test.each([
     ['an unknown file', '{"volume": 3}', "This file isn't a quote bundle."],
     ['a newer bundle', createBundle(SENECA, { version: 2 }), /newer version/],
@@ -156,6 +168,18 @@ describe('the preview', () => {
     expect(await listTexts(context)).toEqual(['One.']);
   });
 
+  test('says that a highlight extended on the Kindle stays out', async () => {
+    const extension = createClippings([{ text: 'One. More.', location: 100 }]);
+
+    await chooseFile(CLIPPINGS + extension, {
+      prepare: context => importFile(context, CLIPPINGS),
+    });
+
+    expect(
+      await screen.findByText(/longer or shorter on your Kindle/),
+    ).toBeOnTheScreen();
+  });
+
   test('brings back deleted highlights on request', async () => {
     await chooseFile(CLIPPINGS, {
       prepare: async context =>
@@ -204,9 +228,21 @@ describe('a file that needs an answer', () => {
     await assignColumn('Voice: Leave out', 'Author');
     await pressControl('Show preview');
 
-    await pressControl('Change columns');
+    await pressControl(/^Change columns/);
 
     expect(screen.getByLabelText('Voice: Author')).toBeOnTheScreen();
+  });
+
+  test('imports a column that the known header left unused', async () => {
+    const { context } = await chooseFile('Quote,Said by\nKnow thyself.,Thales');
+
+    await pressControl('Change columns, Not imported: Said by');
+    await assignColumn('Said by: Leave out', 'Author');
+    await pressControl('Show preview');
+    await pressControl('Save to library');
+
+    await screen.findByText('Saved to your library');
+    expect(await listQuotes(context)).toMatchObject([{ author: 'Thales' }]);
   });
 
   test('is read as a list on request', async () => {

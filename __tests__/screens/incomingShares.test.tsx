@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createBundle } from '../support/importFiles';
+import { storeDraft } from '../../src/services/editor/drafts';
+import { EMPTY_FORM_VALUES } from '../../src/services/editor/formValues';
+import { createBundle, createClippings } from '../support/importFiles';
 import {
   createScreenDependencies,
   pressControl,
@@ -60,6 +62,7 @@ test.each(['Save to library', 'Discard'])(
   '%s removes the entry and its file',
   async buttonName => {
     await launchWithFiles(FIRST_BUNDLE);
+    await screen.findByText('First.');
 
     await pressControl(buttonName);
 
@@ -70,13 +73,38 @@ test.each(['Save to library', 'Discard'])(
 
 test('a refused file can be discarded', async () => {
   await launchWithFiles('{"volume": 3}');
+  await screen.findByText("This file isn't a quote bundle.");
 
   await pressControl('Discard');
 
   expect(await queue.listShares()).toEqual([]);
 });
 
-test('a refused file can be kept for later', async () => {
+test('a file can be discarded while it is being read', async () => {
+  dependencies.fileStore.readBytes = () => new Promise(() => undefined);
+  await launchWithFiles(FIRST_BUNDLE);
+
+  await pressControl('Discard');
+
+  await waitFor(async () => expect(await queue.listShares()).toEqual([]));
+});
+
+test('finishing an import returns to the draft recovered below it', async () => {
+  await queue.sendFile('My Clippings.txt', createClippings(['One.', 'Two.']));
+  const values = { ...EMPTY_FORM_VALUES, text: 'A draft.' };
+  await renderApp({
+    dependencies,
+    prepare: context => storeDraft(context, { id: 'Editor-1', values }),
+  });
+
+  await pressControl('Save to library');
+  await pressControl('Open library');
+
+  expect(await screen.findByDisplayValue('A draft.')).toBeOnTheScreen();
+  expect(screen.queryByText('Discard this quote?')).toBeNull();
+});
+
+test('a file from a newer version can be kept for later', async () => {
   await launchWithFiles(createBundle({ text: 'First.' }, { version: 2 }));
 
   await pressControl('Keep for later');

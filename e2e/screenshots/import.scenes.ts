@@ -148,6 +148,37 @@ defineScene('import-column-menu', async ({ page, app }) => {
   await page.getByRole('radio', { name: 'Author' }).waitFor();
 });
 
+defineScene('import-unused-columns', async ({ page, app }) => {
+  const rows = [
+    'Quote,Author,Rating,Where I heard it',
+    'Well begun is half done.,Aristotle,5,At school',
+    'Brevity is the soul of wit.,William Shakespeare,4,On the radio',
+    'Total,2,,',
+  ];
+  await receiveFile(app, 'quotes.csv', rows.join('\n'));
+  await page.getByText('Not imported: Rating').waitFor();
+});
+
+defineScene('import-all-left-out', async ({ page, app }) => {
+  await receiveFile(app, 'quotes.csv', 'Quote,Author\n#NAME?,Seneca');
+  await page.getByText('Everything was left out.').waitFor();
+});
+
+defineScene('import-wrong-encoding', async ({ page, app }) => {
+  await receiveFile(app, 'quotes.csv', 'Q\0u\0o\0t\0e\0');
+  await page.getByText("isn't UTF-8").waitFor();
+});
+
+defineScene('import-read-error', async ({ page, app }) => {
+  await app.open();
+  await page.evaluate(() => {
+    window.preview.dependencies.fileStore.readBytes = () =>
+      Promise.reject(new Error('readBytes failed'));
+  });
+  await app.controls.sendFile('My Clippings.txt', CLIPPINGS);
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+});
+
 defineScene('import-list-confirmation', async ({ page, app }) => {
   await receiveFile(app, 'mottos.txt', UNCREDITED_LIST);
   await page.getByRole('button', { name: 'Read as a list' }).waitFor();

@@ -102,7 +102,8 @@ function createNamedMonthDate(
   day = '',
 ): CalendarDate | null {
   const month = MONTH_BY_NAME.get(monthName);
-  return month ? [expandYear(year), month, Number(day)] : null;
+  const fullYear = expandYear(year);
+  return month && fullYear ? [fullYear, month, Number(day)] : null;
 }
 
 function findYearLastDate(
@@ -116,19 +117,20 @@ function findYearLastDate(
   const first = Number(match[1]);
   const second = Number(match[3]);
   const year = expandYear(match[4] ?? '');
-  if (order === null && first !== second) {
+  if (year === null || (order === null && first !== second)) {
     return null;
   }
   return order === 'dayFirst' ? [year, second, first] : [year, first, second];
 }
 
-/** Two-digit years follow POSIX: 69 to 99 are in the 1900s. */
-function expandYear(digits: string): number {
+/** Two-digit years follow POSIX: 69 to 99 are in the 1900s. Returns null for one that would be in the future. */
+function expandYear(digits: string): number | null {
   const year = Number(digits);
   if (digits.length === 4) {
     return year;
   }
-  return year + (year < 69 ? 2000 : 1900);
+  const fullYear = year + (year < 69 ? 2000 : 1900);
+  return fullYear > new Date().getFullYear() ? null : fullYear;
 }
 
 function createTimestamp(
@@ -140,7 +142,11 @@ function createTimestamp(
   const minute = Number(time?.[2] ?? 0);
   const second = Number(time?.[3] ?? 0);
   const date = new Date(year, month - 1, day, hour, minute, second);
-  if (date.getMonth() !== month - 1 || date.getDate() !== day) {
+  if (
+    date.getFullYear() !== year ||
+    date.getMonth() !== month - 1 ||
+    date.getDate() !== day
+  ) {
     return null;
   }
   const offset = UTC_OFFSET.exec(text);

@@ -1,7 +1,7 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { TextEncodingError } from './importErrors';
 
-const BYTE_ORDER_MARK = '\uFEFF';
+export const BYTE_ORDER_MARK = '\uFEFF';
 const NUL_SEARCH_LENGTH = 100;
 const ALTERNATING_NULS = /\0[^\0]\0/;
 // eslint-disable-next-line no-control-regex -- NUL padding and the DOS end-of-file mark.

@@ -1,10 +1,8 @@
 import { UserFacingError } from '../utils/errors';
 
-const NOT_A_BUNDLE_MESSAGE = "This file isn't a quote bundle.";
+export const NOT_A_BUNDLE_MESSAGE = "This file isn't a quote bundle.";
 const SUPPORTED_FORMATS_HINT =
   'You can import Epigraph files, Kindle clippings, Readwise and Goodreads exports, CSV spreadsheets and text lists.';
-
-export const UNKNOWN_FORMAT_MESSAGE = `${NOT_A_BUNDLE_MESSAGE}\n${SUPPORTED_FORMATS_HINT}`;
 
 /** A file that cannot be imported. `message` is `title` and `hint`, one on each line. */
 export class ImportRefusedError extends UserFacingError {

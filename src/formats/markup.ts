@@ -8,10 +8,11 @@ const MARKDOWN_LINK = new RegExp(
 );
 /** The content has no white space at its ends, so `2 * 3 * 4` is not emphasis. */
 const STRONG_ASTERISKS = /\*\*([^\s*](?:[^*]*[^\s*])?)\*\*/g;
+const LATIN_LETTER = /[A-Za-z]/;
 const STRONG_UNDERSCORES = /__([^\s_](?:[^_]*[^\s_])?)__/g;
 /** Single markers also need word boundaries, so `snake_case_name` and `2*3*4` are not emphasis. */
 const EMPHASIS_ASTERISKS =
-  /(^|[^\w\\])\*([^\s*](?:[^*\n]*[^\s*\\])?)\*(?![A-Za-z\d])/g;
+  /(^|[^\w\\])\*([^\s*](?:[^*\n]*[^\s*\\])?)\*(?!\*?[A-Za-z\d])/g;
 const EMPHASIS_UNDERSCORES =
   /(^|[^A-Za-z\d\\])_([^\s_](?:[^_\n]*[^\s_\\])?)_(?![A-Za-z\d])/g;
 const MARKDOWN_ESCAPE = /\\([\\`*_[\]<>|~$&#+=.)-])/g;
@@ -25,11 +26,11 @@ export function convertMarkdownToText(markdown: string): string {
   return markdown
     .replace(MARKDOWN_IMAGE, '')
     .replace(MARKDOWN_LINK, '$1')
-    .replace(STRONG_ASTERISKS, '$1')
+    .replace(STRONG_ASTERISKS, unwrapStrongText)
     .replace(STRONG_UNDERSCORES, '$1')
     .replace(EMPHASIS_ASTERISKS, '$1$2')
     .replace(EMPHASIS_UNDERSCORES, '$1$2')
-    .replace(STRONG_ASTERISKS, '$1') // Those that enclosed an emphasis.
+    .replace(STRONG_ASTERISKS, unwrapStrongText) // Those that enclosed an emphasis.
     .replace(MARKDOWN_ESCAPE, '$1');
 }
 
@@ -38,4 +39,17 @@ export function convertHtmlToText(html: string): string {
   return decodeHTMLStrict(
     html.replace(HTML_LINE_BREAK, '\n').replace(HTML_TAG, ''),
   );
+}
+
+/** Asterisks that open and close inside words stand for letters, as in `d**n it to h**l`. */
+function unwrapStrongText(
+  match: string,
+  content: string,
+  offset: number,
+  text: string,
+): string {
+  const isInsideWords =
+    LATIN_LETTER.test(text.charAt(offset - 1)) &&
+    LATIN_LETTER.test(text.charAt(offset + match.length));
+  return isInsideWords ? match : content;
 }

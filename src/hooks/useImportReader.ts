@@ -29,7 +29,7 @@ export type ReaderState =
   | RequestState
   | (ImportPreview & {
       fileName: string;
-      /** The column picker as the user left it. Absent when the file needed none. */
+      /** The state that changes the columns. Present with `columnSelection`. */
       columnRequest?: RequestState;
     });
 
@@ -53,6 +53,7 @@ export function useImportReader(incomingShareId?: string): ImportReader {
     incomingShareId === undefined ? IDLE_STATE : READING_STATE,
   );
   const controllerRef = useRef<AbortController>(null);
+  const isPickerOpen = useRef(false);
 
   function resetState(nextState = IDLE_STATE): void {
     controllerRef.current?.abort();
@@ -62,7 +63,6 @@ export function useImportReader(incomingShareId?: string): ImportReader {
   async function loadPreview(
     readFile: () => Promise<ImportFile>,
     answer: ParseAnswer = {},
-    columnRequest?: RequestState,
   ): Promise<void> {
     resetState(READING_STATE);
     controllerRef.current = new AbortController();
@@ -81,10 +81,9 @@ export function useImportReader(incomingShareId?: string): ImportReader {
         signal,
         onProgress: fraction => updateState({ status: 'reading', fraction }),
       });
-      // A preview drops the bytes, which can be 100 MB.
       updateState(
         outcome.status === 'preview'
-          ? { ...outcome, fileName: file.fileName, columnRequest }
+          ? createPreviewState(outcome, file)
           : { ...outcome, file },
       );
     } catch (error) {
@@ -93,7 +92,16 @@ export function useImportReader(incomingShareId?: string): ImportReader {
   }
 
   async function pickFile(): Promise<void> {
-    const pickedDocument = await context.documentPicker.pickDocument();
+    // The system picker rejects a second request, which a double tap would send.
+    if (isPickerOpen.current) {
+      return;
+    }
+    isPickerOpen.current = true;
+    const pickedDocument = await context.documentPicker
+      .pickDocument()
+      .finally(() => {
+        isPickerOpen.current = false;
+      });
     if (pickedDocument) {
       await loadPreview(() => readPickedDocument(context, pickedDocument));
     }
@@ -108,14 +116,7 @@ export function useImportReader(incomingShareId?: string): ImportReader {
   }
 
   function answerRequest(request: RequestState, answer: ParseAnswer): void {
-    const columnRequest =
-      request.status === 'needsColumnMapping'
-        ? {
-            ...request,
-            suggestedMapping: answer.columnMapping ?? request.suggestedMapping,
-          }
-        : undefined;
-    loadPreview(async () => request.file, answer, columnRequest);
+    loadPreview(async () => request.file, answer);
   }
 
   const openIncomingFile = useEffectEvent(openFile);
@@ -131,5 +132,18 @@ export function useImportReader(incomingShareId?: string): ImportReader {
     openFile,
     answerRequest,
     resetState,
+  };
+}
+
+/** Keeps the bytes, which can be 100 MB, only if the file can be parsed again with other columns. */
+function createPreviewState(
+  preview: ImportPreview,
+  file: ImportFile,
+): ReaderState {
+  const request = preview.columnSelection?.request;
+  return {
+    ...preview,
+    fileName: file.fileName,
+    columnRequest: request && { ...request, file },
   };
 }

@@ -54,13 +54,17 @@ export function ImportScreen({
     }
   }
 
+  function openLibrary(): void {
+    // Popping a recovered draft would ask to discard a quote that the user has not seen yet.
+    if (navigation.getState().routes.some(({ name }) => name === 'Editor')) {
+      navigation.goBack();
+    } else {
+      navigation.popTo('Tabs', { screen: 'Library' });
+    }
+  }
+
   if (result) {
-    return (
-      <ResultStep
-        result={result}
-        onOpenLibrary={() => navigation.popTo('Tabs', { screen: 'Library' })}
-      />
-    );
+    return <ResultStep result={result} onOpenLibrary={openLibrary} />;
   }
   switch (state.status) {
     case 'idle':
@@ -69,7 +73,8 @@ export function ImportScreen({
       return (
         <ReadingStep
           fraction={state.fraction}
-          onCancel={isIncomingFile ? navigation.goBack : resetState}
+          cancelLabel={isIncomingFile ? 'Discard' : 'Cancel'}
+          onCancel={isIncomingFile ? discardFile : resetState}
         />
       );
     case 'failed':

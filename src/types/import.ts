@@ -89,6 +89,8 @@ export interface ParsedImport {
   skipped: SkippedRecord[];
   /** Null except in a library file. */
   extras: LibraryExtras | null;
+  /** Present for a spreadsheet that has unused columns, or whose columns the user chose. */
+  columnSelection?: ColumnSelection;
 }
 
 export type SpreadsheetField =
@@ -125,13 +127,19 @@ export interface ColumnMappingRequest {
   suggestedMapping: ColumnMapping;
 }
 
-/** Text without attributions. Parse it again with `readsAsList`, or show `refusalMessage`. */
+export interface ColumnSelection {
+  /** Opens the column picker with the mapping that was applied. */
+  request: ColumnMappingRequest;
+  /** The columns that have values and are not imported. */
+  unusedColumnNames: string[];
+}
+
+/** Text without attributions. Parse it again with `readsAsList`. */
 export interface ListConfirmationRequest {
   status: 'needsListConfirmation';
   entryCount: number;
   /** The first 5 entries, or fewer. */
   sampleEntries: string[];
-  refusalMessage: string;
 }
 
 export type ImportParseResult =

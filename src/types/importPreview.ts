@@ -1,4 +1,5 @@
 import type {
+  ColumnSelection,
   ImportFormat,
   ImportRecord,
   LibraryExtras,
@@ -44,6 +45,7 @@ export interface ImportPreview {
   extras: LibraryExtras | null;
   /** True when saving restores categories or preferences, even with no quote to add. */
   hasRestorableExtras: boolean;
+  columnSelection?: ColumnSelection;
 }
 
 export type DuplicatePolicy = 'skip' | 'keepBoth';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useExport } from '../../hooks/useExport';
 import type { ExportFormat } from '../../types/import';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { FieldError } from '../common/FieldError';
@@ -16,6 +17,9 @@ export function ExportFooter({
   if (progress !== null) {
     return (
       <ScreenFooter>
+        <AppText variant="label" color="textMuted">
+          Preparing your file…
+        </AppText>
         <ProgressBar label="Exporting" fraction={progress} />
         <Button label="Cancel export" variant="secondary" onPress={cancel} />
       </ScreenFooter>

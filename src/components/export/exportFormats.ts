@@ -25,7 +25,7 @@ export const EXPORT_FORMAT_TEXTS: Record<ExportFormat, ExportFormatTexts> = {
     subtitle: 'CSV',
     icon: 'table-large',
     contents:
-      'One row a quote, with notes, sources and dates. No explanations.',
+      'One row for each quote, with notes, sources and dates. No explanations.',
     usage: 'Opens in Excel, Numbers and Google Sheets.',
   },
   markdown: {

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { ImportRefusedError } from '../../formats/importErrors';
+import {
+  ImportRefusedError,
+  NewerVersionError,
+} from '../../formats/importErrors';
 import { getErrorMessage } from '../../utils/errors';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -23,6 +26,7 @@ export function FailureStep({
   onPostpone,
 }: FailureStepProps): ReactElement {
   const isRefusal = error instanceof ImportRefusedError;
+  const canSucceedLater = !isRefusal || error instanceof NewerVersionError;
   return (
     <ImportLayout>
       <EmptyState
@@ -37,15 +41,19 @@ export function FailureStep({
         {isIncomingFile && !isRefusal && (
           <Button label="Retry" icon="refresh" onPress={onOpenFile} />
         )}
+        {isIncomingFile && canSucceedLater && (
+          <Button
+            label="Keep for later"
+            variant="secondary"
+            onPress={onPostpone}
+          />
+        )}
         {isIncomingFile && (
-          <>
-            <Button label="Discard" variant="secondary" onPress={onDiscard} />
-            <Button
-              label="Keep for later"
-              variant="text"
-              onPress={onPostpone}
-            />
-          </>
+          <Button
+            label="Discard"
+            variant={canSucceedLater ? 'text' : 'secondary'}
+            onPress={onDiscard}
+          />
         )}
       </EmptyState>
     </ImportLayout>

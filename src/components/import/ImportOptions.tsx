@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import type { ImportFormat } from '../../types/import';
 import type {
   DuplicatePolicy,
   ImportChoices,
   ImportPlan,
 } from '../../types/importPreview';
-import { formatCount } from '../../utils/format';
+import { formatCount, formatNumber } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../common/RowGroup';
 import { SectionHeader } from '../common/SectionHeader';
@@ -14,6 +15,7 @@ import { SegmentedControl, type Segment } from '../common/SegmentedControl';
 import { SwitchRow } from '../common/SwitchRow';
 
 interface ImportOptionsProps {
+  format: ImportFormat;
   plan: ImportPlan;
   choices: ImportChoices;
   isSingleQuote: boolean;
@@ -27,6 +29,7 @@ const DUPLICATE_SEGMENTS: Segment<DuplicatePolicy>[] = [
 
 /** The questions that the file raises: duplicates, and records of an earlier import. */
 export function ImportOptions({
+  format,
   plan,
   choices,
   isSingleQuote,
@@ -55,11 +58,9 @@ export function ImportOptions({
       {previouslyImportedCount > 0 && (
         <View>
           <SectionHeader
-            title={`${formatCount(
+            title={`${formatNumber(
               previouslyImportedCount,
-              'was',
-              'were',
-            )} imported before`}
+            )} changed since an earlier import`}
           />
           <RowGroup>
             <SwitchRow
@@ -71,8 +72,9 @@ export function ImportOptions({
             />
           </RowGroup>
           <AppText variant="caption" color="textMuted" style={styles.note}>
-            A quote that you have since deleted or changed stays out unless you
-            turn this on.
+            {format === 'kindle'
+              ? 'A highlight stays out if you have since deleted or edited it here, or made it longer or shorter on your Kindle. Turn this on to add it as the Kindle has it now.'
+              : 'A quote that you have since deleted or edited stays out unless you turn this on.'}
           </AppText>
         </View>
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { NOT_A_BUNDLE_MESSAGE } from '../../formats/importErrors';
 import type { ListConfirmationRequest } from '../../types/import';
 import { formatCount } from '../../utils/format';
 import { RowGroup } from '../common/RowGroup';
@@ -18,11 +19,10 @@ interface ListConfirmationStepProps {
 }
 
 export function ListConfirmationStep({
-  request: { entryCount, sampleEntries, refusalMessage },
+  request: { entryCount, sampleEntries },
   onConfirm,
   onDiscard,
 }: ListConfirmationStepProps): ReactElement {
-  const [refusalTitle = ''] = refusalMessage.split('\n');
   const quoteCountLabel = formatCount(entryCount, 'quote');
   return (
     <ImportLayout
@@ -36,7 +36,7 @@ export function ListConfirmationStep({
     >
       <ScreenScrollView tabIndex={0}>
         <StepIntro
-          title={refusalTitle}
+          title={NOT_A_BUNDLE_MESSAGE}
           message={`It’s plain text without authors. If it’s a list, Epigraph can read it as ${quoteCountLabel}.`}
         />
         <View>

@@ -28,7 +28,7 @@ interface PreviewStepProps {
   preview: ImportPreview;
   onSaved: (result: ImportResult) => void;
   onDiscard: () => void;
-  /** Returns to the column picker. Absent when the file needed none. */
+  /** Opens the column picker. Absent when the header accounts for every column. */
   onChangeColumns?: () => void;
 }
 
@@ -67,6 +67,8 @@ export function PreviewStep({
             <ListRow
               icon="table-column"
               title="Change columns"
+              subtitle={describeUnusedColumns(preview)}
+              numberOfLines={3}
               trailingIcon="chevron-right"
               onPress={onChangeColumns}
             />
@@ -74,6 +76,7 @@ export function PreviewStep({
         </RowGroup>
       )}
       <ImportOptions
+        format={preview.format}
         plan={plan}
         choices={choices}
         isSingleQuote={singleQuote !== null}
@@ -122,6 +125,13 @@ export function PreviewStep({
       />
     </ImportLayout>
   );
+}
+
+function describeUnusedColumns({
+  columnSelection,
+}: ImportPreview): string | null {
+  const names = columnSelection?.unusedColumnNames ?? [];
+  return names.length > 0 ? `Not imported: ${names.join(', ')}` : null;
 }
 
 function explainEmptyPlan(

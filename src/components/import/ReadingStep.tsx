@@ -8,11 +8,13 @@ import { ImportLayout } from './ImportLayout';
 
 interface ReadingStepProps {
   fraction: number;
+  cancelLabel: string;
   onCancel: () => void;
 }
 
 export function ReadingStep({
   fraction,
+  cancelLabel,
   onCancel,
 }: ReadingStepProps): ReactElement {
   return (
@@ -24,7 +26,7 @@ export function ReadingStep({
       >
         <ProgressBar label="Reading" fraction={fraction} />
         <Button
-          label="Cancel"
+          label={cancelLabel}
           variant="text"
           onPress={onCancel}
           style={styles.cancel}

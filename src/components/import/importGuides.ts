@@ -69,7 +69,7 @@ export const IMPORT_GUIDES: ImportGuide[] = [
     icon: 'backup-restore',
     summary: 'A backup or a shared quote',
     steps: [
-      'On your other phone, open Settings and export the library as JSON.',
+      'On your other phone, open Settings, then Export, and choose Backup.',
       'Send the file to this phone, then choose it here.',
     ],
     note: 'Importing never changes or removes a quote that you already have.',

@@ -2,11 +2,10 @@ import Papa from 'papaparse';
 import { SOURCE_TYPE_LABELS } from '../../constants/labels';
 import type { ExportSerializer } from '../../types/import';
 import type { Quote } from '../../types/quote';
+import { BYTE_ORDER_MARK } from '../decodeText';
 import { formatTimestamp } from '../jsonSchemas';
 import { FORMULA_START } from './formulaEscape';
 
-/** Excel reads a CSV file as UTF-8 only if it starts with this. */
-const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_ENDING = '\r\n';
 
 const COLUMNS: Record<string, (quote: Quote) => string | null | undefined> = {
@@ -28,6 +27,7 @@ const CELL_GETTERS = Object.values(COLUMNS);
 export const csvSerializer: ExportSerializer = {
   fileExtension: 'csv',
   mimeType: 'text/csv',
+  // Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
   serializeHeader: () =>
     BYTE_ORDER_MARK + Object.keys(COLUMNS).join(',') + LINE_ENDING,
   serializeQuotes,

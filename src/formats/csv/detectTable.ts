@@ -56,11 +56,11 @@ export function findTableWithoutHeader(sample: string): Table | null {
 }
 
 export function createMappingRequest(
-  sample: string,
+  text: string,
   { delimiter, firstRow }: Table,
 ): ColumnMappingRequest {
   const columnNames = firstRow.cells.map(cell => cell.trim());
-  const sampleRows = readFirstRows(sample, delimiter)
+  const sampleRows = readFirstRows(text, delimiter)
     .filter(row => row.rowNumber > firstRow.rowNumber && !row.isMalformed)
     .slice(0, SAMPLE_ROW_COUNT)
     .map(row => columnNames.map((_, index) => row.cells[index]?.trim() ?? ''));
@@ -96,9 +96,9 @@ function suggestMapping(
   };
 }
 
-function readFirstRows(sample: string, delimiter: string): CsvRow[] {
+function readFirstRows(text: string, delimiter: string): CsvRow[] {
   let rows: CsvRow[] = [];
-  for (const batch of readRowBatches(sample, delimiter)) {
+  for (const batch of readRowBatches(text, delimiter)) {
     rows = rows.concat(batch.rows);
     if (rows.length >= DETECTION_ROW_COUNT) {
       break;

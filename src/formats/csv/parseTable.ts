@@ -3,17 +3,13 @@ import type { TaskScheduler } from '../../utils/taskScheduler';
 import { inferDateOrder, parseDate } from '../dates';
 import { ImportRefusedError } from '../importErrors';
 import { assertImportRecordCount } from '../importLimits';
-import {
-  createRecordCollector,
-  joinNotes,
-  SKIP_REASONS,
-} from '../recordCollector';
+import { createRecordCollector, joinNotes } from '../recordCollector';
 import {
   findFieldColumns,
   findSurplusColumns,
   normalizeHeader,
 } from './columns';
-import type { Table } from './detectTable';
+import { createMappingRequest, type Table } from './detectTable';
 import { unescapeFormula } from './formulaEscape';
 import { readRowBatches, type CsvRow } from './readRows';
 import {
@@ -21,6 +17,7 @@ import {
   convertReadwiseRow,
   convertSpreadsheetRow,
 } from './rowConverters';
+import { findContentProblem, findLayoutProblem } from './rowProblems';
 
 const ROW_CONVERTERS = {
   readwise: convertReadwiseRow,
@@ -41,10 +38,11 @@ export async function parseTable(
   const headerCells = hasHeaderRow ? table.firstRow.cells : [];
   const headerNames = headerCells.map(normalizeHeader);
   const columns = mapping?.columns ?? findFieldColumns(headerNames);
-  if (columns.text === undefined) {
+  const textColumn = columns.text;
+  if (textColumn === undefined) {
     throw new ImportRefusedError(
       'This is a Goodreads library export, which lists books and has no quotes.',
-      'On Goodreads, open Quotes, then My Quotes, and choose "Export my quotes".',
+      'Sign in at goodreads.com/quotes/list and choose Export My Quotes.',
     );
   }
   const surplusColumns = mapping
@@ -65,27 +63,51 @@ export async function parseTable(
       collector.skipRecord(row.rowNumber, layoutProblem, { text: line });
       return;
     }
-    if (hasHeaderRow && repeatsHeader(row, headerCells)) {
-      collector.skipRecord(row.rowNumber, SKIP_REASONS.header);
-      return;
-    }
     const { draft, skipReason } = ROW_CONVERTERS[format]({
       getField: field => readCell(row, columns[field]),
       getColumn: name => readCell(row, headerNames.indexOf(name)),
     });
-    for (const index of surplusColumns) {
+    const createdAt = parseDate(readCell(row, columns.date), dateOrder);
+    // A date that cannot become `createdAt` joins the notes, like a surplus column.
+    const noteColumns =
+      createdAt === null && columns.date !== undefined
+        ? [...surplusColumns, columns.date]
+        : surplusColumns;
+    for (const index of noteColumns) {
       const value = readCell(row, index);
-      const label = headerCells[index]?.trim();
+      const label = headerCells[index]?.trim() || 'Date';
       draft.notes = joinNotes([draft.notes, value && `${label}: ${value}`]);
     }
-    if (skipReason) {
-      collector.skipRecord(row.rowNumber, skipReason, draft);
+    const reason =
+      findContentProblem(row, draft.text, headerNames) ?? skipReason;
+    if (reason) {
+      collector.skipRecord(row.rowNumber, reason, draft);
     } else {
-      const createdAt = parseDate(readCell(row, columns.date), dateOrder);
       collector.addRecord(row.rowNumber, draft, { createdAt });
     }
   });
-  return collector.buildResult();
+
+  const result = collector.buildResult();
+  const usedColumns = [...Object.values(columns), ...surplusColumns];
+  // The other columns of a Readwise or Goodreads export are that service's own data.
+  const unusedColumns =
+    format === 'spreadsheet' ? findUnusedColumns(rows, table, usedColumns) : [];
+  if (!mapping && unusedColumns.length === 0) {
+    return result;
+  }
+  const columnSelection = {
+    request: {
+      ...createMappingRequest(text, table),
+      suggestedMapping: {
+        columns: { ...columns, text: textColumn },
+        hasHeaderRow,
+      },
+    },
+    unusedColumnNames: unusedColumns.map(
+      index => headerCells[index]?.trim() || `Column ${index + 1}`,
+    ),
+  };
+  return { ...result, columnSelection };
 }
 
 function identifyFormat(headerNames: string[]): keyof typeof ROW_CONVERTERS {
@@ -127,22 +149,17 @@ function mergeCells(row: CsvRow, delimiter: string): CsvRow {
   return { ...row, cells: [row.cells.join(delimiter)], isMalformed: false };
 }
 
-function findLayoutProblem(row: CsvRow, { firstRow }: Table): string | null {
-  if (row.isMalformed) {
-    return 'A quotation mark in this row is unclosed or out of place.';
-  }
-  if (row.rowNumber < firstRow.rowNumber) {
-    return 'It is above the first full row of the table.';
-  }
-  const extraCells = row.cells.slice(firstRow.cells.length);
-  if (extraCells.some(cell => cell.trim() !== '')) {
-    return 'This row has more cells than the first row. A cell that contains a comma needs quotation marks around it.';
-  }
-  return null;
-}
-
-function repeatsHeader({ cells }: CsvRow, headerCells: string[]): boolean {
-  return headerCells.every((cell, index) => cell === cells[index]);
+/** Returns the indexes of the columns that have a value in `rows` and are not in `usedColumns`. */
+function findUnusedColumns(
+  rows: readonly CsvRow[],
+  { firstRow }: Table,
+  usedColumns: readonly number[],
+): number[] {
+  return [...firstRow.cells.keys()].filter(
+    index =>
+      !usedColumns.includes(index) &&
+      rows.some(row => readCell(row, index) !== ''),
+  );
 }
 
 function readCell({ cells }: CsvRow, index = -1): string {

@@ -6,7 +6,8 @@ import { convertHtmlToText, convertMarkdownToText } from '../markup';
 import { joinNotes, SKIP_REASONS, type QuoteDraft } from '../recordCollector';
 import { normalizeHeader } from './columns';
 
-const TRUE_VALUE = /^(?:yes|y|true|1|x|✓|✔|★|wahr|vrai|verdadero)$/i;
+const TRUE_VALUE =
+  /^(?:yes|y|true|1|x|ja|oui|s[iíì]|wahr|vrai|verdadero|[✓✔☑✅★⭐♥❤]\uFE0F?)$/i;
 const WEB_URL = /^https?:\/\/\S+$/i;
 const PAGE_NUMBER = /^(?:\d+|[ivxlc]+)(?: ?[-–] ?\d+)?$/i;
 /** Readwise also takes tags from a note, where each starts with a period. */
@@ -29,6 +30,13 @@ export interface ConvertedRow {
 
 export function convertSpreadsheetRow(row: RowReader): ConvertedRow {
   const { getField } = row;
+  const typeName = getField('sourceType');
+  const isTypeUnknown =
+    typeName !== '' && !SOURCE_TYPE_BY_NAME.has(normalizeHeader(typeName));
+  const notes = joinNotes([
+    getField('notes'),
+    isTypeUnknown ? `Source type: ${typeName}` : null,
+  ]);
   return {
     draft: {
       text: getField('text'),
@@ -36,11 +44,7 @@ export function convertSpreadsheetRow(row: RowReader): ConvertedRow {
       source: readSpreadsheetSource(row),
       isFavorite: TRUE_VALUE.test(getField('favorite')),
       isPinned: TRUE_VALUE.test(getField('pinned')),
-      ...applyTags(
-        splitTags(getField('tags')),
-        getField('notes'),
-        getField('category'),
-      ),
+      ...applyTags(splitTags(getField('tags')), notes, getField('category')),
     },
   };
 }
@@ -93,7 +97,7 @@ function splitTags(cell: string): string[] {
 /** Without a `category` the first tag becomes the category. The other tags join the notes. */
 function applyTags(
   tags: readonly string[],
-  notes: string,
+  notes: string | null,
   category = '',
 ): Pick<QuoteDraft, 'category' | 'notes'> {
   const chosenCategory = category || tags[0];

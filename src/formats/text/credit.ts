@@ -12,6 +12,8 @@ const UPPERCASE_LETTER = /\p{Lu}/u;
 const CASELESS_START = /^[[(（【]?\p{Lo}/u;
 const LOWERCASE_START = /^\p{Ll}/u;
 const NON_NAME_PUNCTUATION = /[!?;…。！？“”]/;
+/** Closes a quotation that the dash is inside of. A nickname has two marks. */
+const UNPAIRED_QUOTATION_MARK = /^[^"]*"$/;
 const ABBREVIATED_END = /(?:^|[\s.])(?:\p{Lu}|Jr|Sr|Anon)\.$/u;
 
 const CJK_TITLE = /^([^《『]*)[《『](.+)[》』]$/;
@@ -50,7 +52,7 @@ export function parseCredit(text: string): Credit {
 
 /** Reports whether `text` has the form of a name: few words, each capitalized or a particle. */
 export function isName(text: string): boolean {
-  if (NON_NAME_PUNCTUATION.test(text)) {
+  if (NON_NAME_PUNCTUATION.test(text) || UNPAIRED_QUOTATION_MARK.test(text)) {
     return false;
   }
   if (CASELESS_START.test(text)) {

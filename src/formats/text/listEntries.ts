@@ -9,7 +9,9 @@ const PERCENT_LINE = /^[ \t]*%%?[ \t]*$/m;
 const MAX_PERCENT_ENTRY_LENGTH = 10_000;
 /** A blank line, or a horizontal rule such as `---` or `* * *`. */
 const BLOCK_SEPARATOR_LINE = /^(?:[-*_=~—] ?){3,200}$|^$/;
-const LIST_MARKER = /^(?:[-*+•] |\d{1,6}[.)] )/;
+/** A bullet, a number or a checkbox. Word and Apple Notes put tabs around it. */
+const LIST_MARKER =
+  /^(?:[-*+]|[ \t]{0,8}(?:[•◦]|\d{1,6}[.)]))[ \t]+(?:\[[ x]\] )?/;
 const URL_LINE = /^\s*<?https?:\/\/\S+$/;
 const UNCLOSED_QUOTATION = /^(?:“[^”]*|"[^"]*)$/;
 /** An uncredited block with more lines than this is a list, not a poem. */

@@ -1,7 +1,6 @@
 import type { ListConfirmationRequest, ParsedImport } from '../../types/import';
 import type { TaskScheduler } from '../../utils/taskScheduler';
 import { splitAttribution, type Attribution } from '../attribution';
-import { UNKNOWN_FORMAT_MESSAGE } from '../importErrors';
 import { assertImportRecordCount } from '../importLimits';
 import { convertMarkdownToText } from '../markup';
 import { createRecordCollector, SKIP_REASONS } from '../recordCollector';
@@ -15,6 +14,8 @@ const MIN_LIKELY_CREDIT_SHARE = 0.5;
 const MIN_BLOCKQUOTE_SHARE = 0.15;
 const BLOCKQUOTE_MARKER = /^> ?/gm;
 const MARKDOWN_HEADING = /^#{1,6} [^\n]*$/;
+/** A spreadsheet with one column quotes each cell that has a comma or a quotation mark. */
+const QUOTED_CELL = /^"((?:[^"]|""){1,4000})"$/;
 const TITLE_LINE = /^[^\n]{0,59}[^\s.!?…。！？"”»]$/;
 
 /** Reports whether enough entries have a credit for the text to be a list of quotes. */
@@ -39,7 +40,6 @@ export async function createListRequest(
     status: 'needsListConfirmation',
     entryCount: entries.length,
     sampleEntries: entries.slice(0, SAMPLE_ENTRY_COUNT),
-    refusalMessage: UNKNOWN_FORMAT_MESSAGE,
   };
 }
 
@@ -89,9 +89,11 @@ function isBlockquote(entry: string): boolean {
 }
 
 function readEntryText(entry: string): string {
-  return isBlockquote(entry)
-    ? convertMarkdownToText(entry.replace(BLOCKQUOTE_MARKER, '')).trim()
-    : entry;
+  if (isBlockquote(entry)) {
+    return convertMarkdownToText(entry.replace(BLOCKQUOTE_MARKER, '')).trim();
+  }
+  const cellText = QUOTED_CELL.exec(entry)?.[1]?.replaceAll('""', '"');
+  return cellText && splitAttribution(cellText) ? cellText : entry;
 }
 
 function hasMostlyCredits(entries: readonly string[]): boolean {

@@ -47,7 +47,7 @@ export async function previewImport(
   if (parsed.status !== 'parsed') {
     return parsed;
   }
-  const { format, extras } = parsed;
+  const { format, extras, columnSelection } = parsed;
   const scheduler = createTaskScheduler(options);
   const { candidates, skipped } = await createCandidates(parsed, scheduler);
   return {
@@ -60,6 +60,7 @@ export async function previewImport(
     skipped,
     books: format === 'library' ? [] : listBooks(candidates),
     extras,
+    columnSelection,
     hasRestorableExtras:
       extras !== null && (await hasRestorableExtras(context.database, extras)),
   };
