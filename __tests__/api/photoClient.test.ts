@@ -36,12 +36,12 @@ afterEach(async () => {
 function createPhotoEntry({
   id = 'valid',
   imageUrl = 'https://images.example.com/1',
-  profileUrl = 'https://example.com/@mara',
+  profileUrl = 'https://example.com/@test-studio',
 } = {}): object {
   return {
     id,
     urls: { raw: imageUrl },
-    user: { name: 'Mara', links: { html: profileUrl } },
+    user: { name: 'Test Studio', links: { html: profileUrl } },
   };
 }
 
@@ -51,9 +51,9 @@ test('returns a photo with referral parameters on its credit link', async () => 
   expect(await scriptedClient.random()).toEqual({
     id: 'valid',
     url: 'https://images.example.com/1',
-    photographer: 'Mara',
+    photographer: 'Test Studio',
     photographerLink:
-      'https://example.com/@mara?utm_source=epigraph&utm_medium=referral',
+      'https://example.com/@test-studio?utm_source=epigraph&utm_medium=referral',
     downloadLocation: null,
   });
 });

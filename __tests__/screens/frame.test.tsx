@@ -156,7 +156,7 @@ describe('timer', () => {
 });
 
 describe('with a photo key', () => {
-  const CREDIT = 'Photo by Mara Lindqvist';
+  const CREDIT = 'Photo by Test Studio A';
   let server: FakeServer;
 
   beforeEach(async () => {

@@ -21,7 +21,7 @@ const AI_AUTHORIZATION = `Bearer ${TEST_KEYS.ai}`;
 const SPEECH_AUTHORIZATION = `Bearer ${TEST_KEYS.speech}`;
 const PHOTO_AUTHORIZATION = `Client-ID ${TEST_KEYS.photo}`;
 const MODEL_IDS = [TEST_MODELS.ai, 'fake-chat-large', TEST_MODELS.speech];
-const PHOTOGRAPHERS = ['Mara Lindqvist', 'Tomás Oliveira', 'Yuki Hayashi'];
+const PHOTOGRAPHERS = ['Test Studio A', 'Test Studio B', 'Test Studio C'];
 const MAX_PHOTO_COUNT = 30;
 const MAX_IMAGE_DIMENSION = 2400;
 
