@@ -201,3 +201,16 @@ test('the canvas and the actions are visible on the smallest phone', async ({
     ratio: 1,
   });
 });
+
+test('the selected template is in view when its section opens', async ({
+  page,
+  app,
+}) => {
+  await openImageBuilder(page, app);
+
+  await selectOptions(page, 'Minimal', 'Layout', 'Style');
+
+  await expect(page.getByRole('radio', { name: 'Minimal' })).toBeInViewport({
+    ratio: 1,
+  });
+});

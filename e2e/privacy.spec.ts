@@ -56,7 +56,7 @@ async function visitQuoteActions(page: Page): Promise<void> {
   await leaveScreen(page);
   await pressButton(page, 'More options');
   await pressButton(page, 'Photo frame');
-  await page.getByRole('button', { name: /^Next/ }).press('Enter');
+  await page.getByRole('button', { name: /^Next/ }).click();
 }
 
 test('a tour of the app without keys makes no request', async ({

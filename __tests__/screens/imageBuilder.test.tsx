@@ -4,6 +4,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { startFakeServer } from '../../dev/fakeServer/server';
 import { IMAGE_STYLE_SETTING } from '../../src/services/image/imageStyle';
 import { readSetting } from '../../src/services/settings';
@@ -20,6 +21,7 @@ beforeEach(async () => {
 });
 
 afterEach(() => server.close());
+afterEach(() => jest.restoreAllMocks());
 
 /** Jest has no layout engine, so the tests send the layout events. */
 function sendLayout(element, layout = { width: 300, height: 400 }) {
@@ -146,6 +148,16 @@ describe('controls', () => {
     await relaunchBuilder(app, { ratio: '1:1' });
 
     expect(screen.queryByTestId('background-photo', HIDDEN)).toBeNull();
+  });
+
+  it('limits the width of the ratio control in the header of a short screen', async () => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 375, height: 667, scale: 2, fontScale: 1 });
+
+    await openBuilder();
+
+    expect(screen.getByLabelText('Image shape')).toHaveStyle({ width: 148 });
   });
 
   it('has Android decode a device photo at full resolution', async () => {

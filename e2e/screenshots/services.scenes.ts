@@ -55,8 +55,25 @@ defineScene('explain-key-rejected', async ({ page, app }) => {
   await app.controls.installTestKeys();
   await generateExplanation(page);
   await app.controls.setServiceFailure('unauthorized');
+  await app.waitUntilIdle();
   await pressButton(page, 'Regenerate');
   await page.getByText('Key rejected —').waitFor();
+});
+
+defineScene('explain-longest-right-to-left', async ({ page, app }) => {
+  const content = 'يفرق الكاتب بين ما يحدث لنا والقصة التي نرويها عنه. '.repeat(
+    30,
+  );
+  await page.route('**/chat/completions', async route => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { choices: [{ message: { content } }] },
+    });
+  });
+  await openQuoteDetail(page, app);
+  await app.controls.installTestKeys();
+  await generateExplanation(page);
 });
 
 defineScene('listen-missing-key', async ({ page, app }) => {
@@ -87,6 +104,14 @@ defineScene('listen-offline', async ({ page, app }) => {
   await app.controls.setOffline(true);
   await pressButton(page, 'Listen');
   await page.getByText("You're offline").waitFor();
+});
+
+defineScene('listen-key-rejected', async ({ page, app }) => {
+  await openQuoteDetail(page, app);
+  await app.controls.installTestKeys();
+  await app.controls.setServiceFailure('unauthorized');
+  await pressButton(page, 'Listen');
+  await page.getByText('Key rejected —').waitFor();
 });
 
 defineScene('service-settings-empty', async ({ page, app }) => {
@@ -129,6 +154,23 @@ defineScene('service-settings-test-failed', async ({ page, app }) => {
   await openSettingsPage(page, 'Photos');
   await pressButton(page, 'Test');
   await page.getByText('The server sent a web page').waitFor();
+});
+
+defineScene('service-settings-sample-failed', async ({ page, app }) => {
+  await app.open();
+  await app.controls.installTestKeys();
+  await app.controls.setServiceFailure('rateLimited');
+  await openSettingsPage(page, 'Read aloud');
+  await pressButton(page, 'Play a sample');
+  await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+});
+
+defineScene('service-settings-remove-key', async ({ page, app }) => {
+  await app.open();
+  await app.controls.installTestKeys();
+  await openSettingsPage(page, 'Photos');
+  await pressButton(page, 'Remove key');
+  await page.getByText('Remove this key?').waitFor();
 });
 
 defineScene('service-settings-models', async ({ page, app }) => {

@@ -111,6 +111,7 @@ defineScene('widget-picker-no-matches', async ({ page, app }) => {
   await app.open({ library: 'sample' });
   await openWidgetSettings(page);
   await page.getByRole('radio', { name: /^Pinned quote/ }).click();
+  await app.waitUntilIdle();
   await page.getByRole('searchbox', { name: 'Search your quotes' }).fill('zzz');
   await page.getByText('No matches').waitFor();
 });

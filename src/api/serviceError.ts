@@ -25,7 +25,7 @@ const SERVICE_ERROR_MESSAGES = {
     'The server’s answer couldn’t be read. Check that the address is for a compatible service.',
   refused: 'The model declined to explain this quote.',
   unplayableAudio: 'The service sent audio that can’t be played.',
-  cancelled: 'Cancelled.',
+  cancelled: 'Canceled.',
 } as const;
 
 export type ServiceErrorKind = keyof typeof SERVICE_ERROR_MESSAGES;

@@ -6,6 +6,11 @@ import { showToast } from '../context/toast';
 import { parseDeepLink, type DeepLink } from '../services/widget/deepLink';
 import type { RootNavigationRef } from './navigationRef';
 
+const PENDING_LINK_MESSAGES = {
+  Detail: 'Your quote opens when you finish here.',
+  Editor: 'A new quote opens when you finish here.',
+};
+
 /**
  * Opens the links of the widget above the current screen, so a draft or an import preview stays
  * mounted. A link waits for an open sheet or dialog, which includes the progress of an import.
@@ -24,7 +29,7 @@ export function useDeepLinks(navigationRef: RootNavigationRef): void {
       openLink(navigationRef, link);
     } else if (!isLinkOpen(navigationRef, link)) {
       pendingLink.current = link;
-      showToast('It opens when you finish here.');
+      showToast(PENDING_LINK_MESSAGES[link.routeName]);
     }
   });
 

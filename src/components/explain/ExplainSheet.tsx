@@ -76,12 +76,13 @@ export function ExplainSheet({
         isOpen={isVisible && !isKeyMissing}
         onClose={onClose}
         title="Explanation"
-        footer={errorView ?? actions}
+        footer={explanation && (errorView ?? actions)}
       >
-        {explanation && (
+        {explanation ? (
           <ExplanationText explanation={explanation} quote={quote} />
+        ) : (
+          errorView ?? <ExplanationPlaceholder />
         )}
-        {!explanation && !error && <ExplanationPlaceholder />}
       </Sheet>
     </>
   );

@@ -62,7 +62,7 @@ export function ImageBuilder({
       segments={RATIO_SEGMENTS}
       value={imageStyle.ratio}
       onChange={ratio => updateStyle(style => ({ ...style, ratio }))}
-      style={!isCompact && styles.ratioControl}
+      style={isCompact ? styles.compactRatioControl : styles.ratioControl}
     />
   );
   const footer = (
@@ -110,4 +110,6 @@ export function ImageBuilder({
 const styles = StyleSheet.create({
   root: { flex: 1 },
   ratioControl: { alignSelf: 'center', width: 228, marginBottom: 12 },
+  // Without a width, Yoga gives a row of growing segments the whole header.
+  compactRatioControl: { width: 148 },
 });

@@ -27,7 +27,7 @@ export const SERVICE_DESCRIPTIONS: Record<ServiceKind, ServiceDescription> = {
     addressHint: OPENAI_ADDRESS_HINT,
     sentData: 'The quote’s text, author and source. Never your notes.',
     sentWhen:
-      'When you first tap Explain on a quote, and when you tap Regenerate.',
+      'The first time you tap Explain on a quote, and each time you tap Regenerate.',
   },
   speech: {
     title: 'Read aloud',
@@ -38,7 +38,8 @@ export const SERVICE_DESCRIPTIONS: Record<ServiceKind, ServiceDescription> = {
     addressPlaceholder: 'https://speech.example.com/v1',
     addressHint: OPENAI_ADDRESS_HINT,
     sentData: 'The quote’s text. Never your notes.',
-    sentWhen: 'When you tap Listen and the audio isn’t on this phone yet.',
+    sentWhen:
+      'Each time you tap Listen, unless the audio is already on this phone.',
   },
   photo: {
     title: 'Photos',

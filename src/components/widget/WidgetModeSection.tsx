@@ -109,6 +109,9 @@ export function WidgetModeSection({
 }
 
 function describePool({ kind, quoteCount }: RotationPool): string {
+  if (quoteCount === 1) {
+    return 'Once you have a second quote';
+  }
   return kind === 'favorites'
     ? `From your ${formatCount(quoteCount, 'favorite')}`
     : `From your library of ${formatCount(quoteCount, 'quote')}`;

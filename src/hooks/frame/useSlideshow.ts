@@ -33,7 +33,7 @@ export function useSlideshow(source: FrameSource, area: TextArea): Slideshow {
   });
   // The step of the loaded quote, so that the photo and the page change together with it.
   const { quote = null, stepCount = 0 } = data ?? {};
-  const photo = useFramePhoto(quote && stepCount);
+  const photo = useFramePhoto(quote ? stepCount : null);
   const pages = useMemo(
     () => (quote ? paginateText(quote.text, area) : []),
     [quote, area],

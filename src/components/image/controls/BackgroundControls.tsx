@@ -28,6 +28,9 @@ export function BackgroundControls({
 }: BackgroundControlsProps): ReactElement {
   const { colors } = useTheme();
   const hasServicePhoto = background.kind === 'servicePhoto';
+  const selectedIndex = Object.values(IMAGE_BACKGROUNDS).findIndex(
+    option => JSON.stringify(option) === JSON.stringify(background),
+  );
   const photoButtons = (
     <>
       <Swatch
@@ -62,12 +65,16 @@ export function BackgroundControls({
   );
   return (
     <>
-      <OptionStrip label="Background color" leading={photoButtons}>
-        {Object.entries(IMAGE_BACKGROUNDS).map(([label, option]) => (
+      <OptionStrip
+        label="Background color"
+        selectedIndex={selectedIndex}
+        leading={photoButtons}
+      >
+        {Object.entries(IMAGE_BACKGROUNDS).map(([label, option], index) => (
           <Swatch
             key={label}
             label={label}
-            isSelected={JSON.stringify(option) === JSON.stringify(background)}
+            isSelected={index === selectedIndex}
             onPress={() => onSelect(option)}
           >
             <CanvasBackground background={option} />

@@ -72,5 +72,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
-  alignment: { flexGrow: 1, maxWidth: 240 },
+  // Without a basis, Yoga starts the control at `maxWidth`, which wraps the row.
+  alignment: { flexBasis: 144, flexGrow: 1, maxWidth: 240 },
 });

@@ -1,9 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Children, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { SPACING } from '../../../constants/theme';
 
 interface OptionStripProps {
   label: string;
+  /** The option that is in view when the strip appears, or -1 for none. */
+  selectedIndex: number;
   /** Buttons that precede the options. */
   leading?: ReactNode;
   /** Controls with the `radio` role. */
@@ -13,11 +20,27 @@ interface OptionStripProps {
 /** A row of options that scrolls to the edges of the screen. */
 export function OptionStrip({
   label,
+  selectedIndex,
   leading,
   children,
 }: OptionStripProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  // The options are of similar width, so their share of the content locates one closely enough.
+  function scrollToSelection(contentWidth: number): void {
+    const optionWidth = contentWidth / Children.count(children);
+    const centerX = (selectedIndex + 0.5) * optionWidth;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, centerX - windowWidth / 2),
+      animated: false,
+    });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={scrollToSelection}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

@@ -34,7 +34,10 @@ export function TemplateControls({
   onSelect,
 }: TemplateControlsProps): ReactElement {
   return (
-    <OptionStrip label="Template">
+    <OptionStrip
+      label="Template"
+      selectedIndex={IMAGE_TEMPLATE_IDS.indexOf(selectedId)}
+    >
       {IMAGE_TEMPLATE_IDS.map(templateId => {
         const isSelected = templateId === selectedId;
         const { label } = IMAGE_TEMPLATES[templateId];

@@ -30,9 +30,12 @@ export function TextControls({
   onChange,
 }: TextControlsProps): ReactElement {
   const { colors } = useTheme();
+  const colorIndex = Object.values(IMAGE_TEXT_COLORS).findIndex(
+    color => color === textColor,
+  );
   return (
     <>
-      <OptionStrip label="Font">
+      <OptionStrip label="Font" selectedIndex={IMAGE_FONT_IDS.indexOf(fontId)}>
         {IMAGE_FONT_IDS.map(id => (
           <FontOption
             key={id}
@@ -42,7 +45,7 @@ export function TextControls({
           />
         ))}
       </OptionStrip>
-      <OptionStrip label="Text color">
+      <OptionStrip label="Text color" selectedIndex={colorIndex + 1}>
         <Swatch
           shape="circle"
           label="Automatic color"
