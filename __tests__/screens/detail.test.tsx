@@ -60,11 +60,17 @@ it('shows a URL of another scheme without making it a link', async () => {
   expect(screen.queryByRole('link')).toBeNull();
 });
 
-it('stores a favorite and gives haptic feedback', async () => {
-  const { context, dependencies, quoteId } = await openDetail();
+it('stores a favorite', async () => {
+  const { context, quoteId } = await openDetail();
   await pressControl('Favorite', 'switch');
   await screen.findByRole('switch', { name: 'Favorite', checked: true });
   expect((await getQuote(context, quoteId)).isFavorite).toBe(true);
+});
+
+it('gives haptic feedback for a favorite', async () => {
+  const { dependencies } = await openDetail();
+  await pressControl('Favorite', 'switch');
+  await screen.findByRole('switch', { name: 'Favorite', checked: true });
   expect(dependencies.haptics.playedEffects).toEqual(['toggleOn']);
 });
 

@@ -48,7 +48,7 @@ describe('the empty Library', () => {
     ).toBeVisible();
   });
 
-  test('gives way to the list once a quote is saved', async () => {
+  test('is replaced by the list once a quote is saved', async () => {
     const { context } = await renderApp();
     await screen.findByText('No quotes yet');
     await act(() => addQuote(context, { text: 'First line' }));

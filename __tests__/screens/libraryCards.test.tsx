@@ -1,4 +1,5 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { VIEW_MODE_SETTING } from '../../src/services/libraryView';
 import { writeSetting } from '../../src/services/settings';
 import {
@@ -35,6 +36,13 @@ test('the card view is remembered after a relaunch', async () => {
   screen.unmount();
   await renderApp({ dependencies });
   await expectCard('A line', '1 of 1');
+});
+
+test('moving to another card dismisses the keyboard', async () => {
+  await renderCards(2);
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await pressControl('Next quote');
+  expect(dismiss).toHaveBeenCalled();
 });
 
 test('Previous wraps from the first card to the last', async () => {

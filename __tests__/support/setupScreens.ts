@@ -1,7 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
-import { Platform } from 'react-native';
-import { version } from 'react-native/package.json';
+import { Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -15,7 +14,7 @@ jest.mock(
 setUpTests();
 
 // The preset reports version 1000.0.0, for which React Navigation uses the deprecated InteractionManager.
-const [major, minor, patch] = version.split('.').map(Number);
+const { major, minor, patch } = ReactNativeVersion;
 Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // The automatic cleanup first yields to the event loop, where pending timers would render outside act().

@@ -21,6 +21,8 @@ const LIGHT_COLORS = {
   onToast: '#FFFFFF',
   toastAction: '#BFC2FF',
   onGradient: '#FFFFFF',
+  /** A panel on a gradient. */
+  gradientPanel: 'rgba(0, 0, 0, 0.24)',
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;
@@ -46,6 +48,7 @@ const DARK_COLORS: ThemeColors = {
   onToast: '#FFFFFF',
   toastAction: '#BFC2FF',
   onGradient: '#FFFFFF',
+  gradientPanel: 'rgba(0, 0, 0, 0.24)',
 };
 
 export interface Theme {

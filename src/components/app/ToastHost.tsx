@@ -26,6 +26,7 @@ const BOTTOM_OFFSET = 140;
 const TOAST_CONFIG: ToastConfig = {
   info: renderToast,
   error: renderToast,
+  // The library's type before the first toast.
   success: renderToast,
 };
 

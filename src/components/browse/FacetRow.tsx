@@ -19,7 +19,7 @@ interface FacetRowProps {
 }
 
 /** Consecutive rows look like one card. The groups without a name have nothing to rename, so no menu. */
-export const FacetRow = memo(function FacetRow({
+export const FacetRow = memo(function FacetRowContent({
   facet,
   isFirst,
   isLast,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   AccessibilityInfo,
+  Keyboard,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -40,8 +41,14 @@ export function CardCarousel({ cards, size }: CardCarouselProps): ReactElement {
   const { gesture, scrollPosition, moveBy } = useSwipeGesture({
     initialPosition: position,
     stepWidth,
-    onMove: cards.moveTo,
+    onMove: handleMove,
   });
+
+  function handleMove(nextPosition: number): void {
+    // The keyboard of a search covers the bottom of the card.
+    Keyboard.dismiss();
+    cards.moveTo(nextPosition);
+  }
 
   function handleMoveBy(stepCount: number): void {
     const quote = getQuoteAt(position + stepCount);

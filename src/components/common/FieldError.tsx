@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { IconNote } from './IconNote';
 
 /** Renders nothing without a message. */
 export function FieldError({
@@ -17,20 +16,18 @@ export function FieldError({
   }
   return (
     <View style={styles.error}>
-      <Icon name="alert-circle-outline" size={18} color="danger" />
-      <AppText
+      <IconNote
         role="alert"
+        icon="alert-circle-outline"
         variant="caption"
         color="danger"
-        style={styles.message}
       >
         {message}
-      </AppText>
+      </IconNote>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: 6, paddingVertical: SPACING.xs },
-  message: { flex: 1 },
+  error: { paddingVertical: SPACING.xs },
 });

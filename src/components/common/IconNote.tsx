@@ -14,11 +14,12 @@ export function IconNote({
   icon,
   color = 'textMuted',
   iconColor = color,
+  variant = 'label',
   ...textProps
 }: IconNoteProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const lineHeight =
-    TYPOGRAPHY.label.lineHeight *
+    TYPOGRAPHY[variant].lineHeight *
     Math.min(fontScale, textProps.maxFontSizeMultiplier ?? fontScale);
   return (
     <View style={styles.note}>
@@ -26,7 +27,7 @@ export function IconNote({
         <Icon name={icon} size={20} color={iconColor} />
       </View>
       <AppText
-        variant="label"
+        variant={variant}
         color={color}
         {...textProps}
         style={styles.text}

@@ -40,7 +40,7 @@ export interface SheetProps {
 }
 
 const MAX_WIDTH = 600;
-const TOP_MARGIN = 24;
+const TOP_MARGIN = SPACING.sm;
 const HANDLE_HEIGHT = 24;
 const TALL_SNAP_POINTS = ['100%'];
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };

@@ -1,23 +1,17 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type Text } from 'react-native';
+import { StyleSheet, type Text } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import {
-  COMPACT_FONT_SCALE,
-  MOTION_DURATION_MS,
-  RADIUS,
-  SHADOWS,
-  SPACING,
-} from '../../constants/theme';
-import { useTheme } from '../../context/ThemeContext';
+import { COMPACT_FONT_SCALE, MOTION_DURATION_MS } from '../../constants/theme';
 import { formatCount } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { DialogCard } from '../common/DialogCard';
 import { Overlay } from '../common/Overlay';
 import { ProgressBar } from '../common/ProgressBar';
 
@@ -36,7 +30,6 @@ export function SavingDialog({
   fraction,
   onCancel,
 }: SavingDialogProps): ReactElement {
-  const { colors } = useTheme();
   const titleRef = useRef<Text>(null);
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
@@ -58,14 +51,8 @@ export function SavingDialog({
         label={title}
         titleRef={titleRef}
       >
-        <Animated.View
-          style={[
-            styles.backdrop,
-            { backgroundColor: colors.backdrop },
-            fadeStyle,
-          ]}
-        >
-          <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+        <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+          <DialogCard>
             <AppText
               ref={titleRef}
               role="heading"
@@ -79,26 +66,9 @@ export function SavingDialog({
               Keep Epigraph open. If you cancel, nothing is added.
             </AppText>
             <Button label="Cancel" variant="secondary" onPress={onCancel} />
-          </View>
+          </DialogCard>
         </Animated.View>
       </Overlay>
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACING.lg,
-  },
-  dialog: {
-    width: '100%',
-    maxWidth: 380,
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.sheet,
-    boxShadow: SHADOWS.floating,
-  },
-});

@@ -109,6 +109,7 @@ export function SelectionBar({
       <IconButton icon="close" label="Cancel selection" onPress={onEnd} />
       <AppText
         variant="labelStrong"
+        numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.count}
       >

@@ -22,6 +22,7 @@ export function HiddenMatches({
     <>
       {firstMatchIndex > VISIBLE_TEXT_LENGTH && (
         <MatchExcerpt
+          isOnGradient
           icon="text-search"
           text={text}
           searchTerms={searchTerms}
@@ -29,6 +30,7 @@ export function HiddenMatches({
       )}
       {category !== null && (
         <MatchExcerpt
+          isOnGradient
           icon="tag-outline"
           text={category}
           searchTerms={searchTerms}
@@ -36,6 +38,7 @@ export function HiddenMatches({
       )}
       {notes !== null && (
         <MatchExcerpt
+          isOnGradient
           icon="note-text-outline"
           text={notes}
           searchTerms={searchTerms}

@@ -4,8 +4,8 @@ import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { createExcerpt } from '../../utils/excerpt';
 import type { SearchTerm } from '../../utils/searchQuery';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
+import type { IconName } from '../common/Icon';
+import { IconNote } from '../common/IconNote';
 import { HighlightedText, markMatches } from './HighlightedText';
 
 interface MatchExcerptProps {
@@ -13,6 +13,7 @@ interface MatchExcerptProps {
   icon: IconName;
   text: string;
   searchTerms: SearchTerm[];
+  isOnGradient?: boolean;
 }
 
 const MAX_EXCERPT_LENGTH = 72;
@@ -22,28 +23,29 @@ export function MatchExcerpt({
   icon,
   text,
   searchTerms,
+  isOnGradient = false,
 }: MatchExcerptProps): ReactElement | null {
   const { colors } = useTheme();
   const markedText = markMatches(text, searchTerms);
   if (markedText.highlights.length === 0) {
     return null;
   }
+  const backgroundColor = isOnGradient
+    ? colors.gradientPanel
+    : colors.background;
   return (
-    <View style={[styles.excerpt, { backgroundColor: colors.background }]}>
-      <Icon name={icon} size={18} color="textMuted" />
-      <AppText variant="caption" color="textMuted" style={styles.text}>
+    <View style={[styles.excerpt, { backgroundColor }]}>
+      <IconNote
+        icon={icon}
+        variant="caption"
+        color={isOnGradient ? 'onGradient' : 'textMuted'}
+      >
         <HighlightedText {...createExcerpt(markedText, MAX_EXCERPT_LENGTH)} />
-      </AppText>
+      </IconNote>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  excerpt: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    padding: SPACING.sm,
-    borderRadius: SPACING.sm,
-  },
-  text: { flex: 1 },
+  excerpt: { padding: SPACING.sm, borderRadius: SPACING.sm },
 });
