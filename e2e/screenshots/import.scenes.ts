@@ -166,7 +166,7 @@ defineScene('import-all-left-out', async ({ page, app }) => {
 
 defineScene('import-wrong-encoding', async ({ page, app }) => {
   await receiveFile(app, 'quotes.csv', 'Q\0u\0o\0t\0e\0');
-  await page.getByText("isn't UTF-8").waitFor();
+  await page.getByText('UTF-8 text encoding').waitFor();
 });
 
 defineScene('import-read-error', async ({ page, app }) => {

@@ -34,8 +34,8 @@ export class NewerVersionError extends ImportRefusedError {
 export class TextEncodingError extends ImportRefusedError {
   constructor() {
     super(
-      "This file's text encoding isn't UTF-8.",
-      'Save it as UTF-8 and import it again. In Excel, choose Save As, then "CSV UTF-8".',
+      "This file isn't in the UTF-8 text encoding.",
+      'Save it as UTF-8 and import it again. In Excel, choose Save As, then “CSV UTF-8”.',
     );
   }
 }
