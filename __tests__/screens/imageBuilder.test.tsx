@@ -160,6 +160,14 @@ describe('controls', () => {
     expect(screen.getByLabelText('Image shape')).toHaveStyle({ width: 148 });
   });
 
+  it('starts the alignment control narrow enough to share its row', async () => {
+    await openBuilder();
+
+    await pressControl('Layout', 'radio');
+
+    expect(screen.getByLabelText('Alignment')).toHaveStyle({ flexBasis: 144 });
+  });
+
   it('has Android decode a device photo at full resolution', async () => {
     const { dependencies } = await openBuilder();
 

@@ -28,9 +28,6 @@ export function BackgroundControls({
 }: BackgroundControlsProps): ReactElement {
   const { colors } = useTheme();
   const hasServicePhoto = background.kind === 'servicePhoto';
-  const selectedIndex = Object.values(IMAGE_BACKGROUNDS).findIndex(
-    option => JSON.stringify(option) === JSON.stringify(background),
-  );
   const photoButtons = (
     <>
       <Swatch
@@ -65,16 +62,12 @@ export function BackgroundControls({
   );
   return (
     <>
-      <OptionStrip
-        label="Background color"
-        selectedIndex={selectedIndex}
-        leading={photoButtons}
-      >
-        {Object.entries(IMAGE_BACKGROUNDS).map(([label, option], index) => (
+      <OptionStrip label="Background color" leading={photoButtons}>
+        {Object.entries(IMAGE_BACKGROUNDS).map(([label, option]) => (
           <Swatch
             key={label}
             label={label}
-            isSelected={index === selectedIndex}
+            isSelected={JSON.stringify(option) === JSON.stringify(background)}
             onPress={() => onSelect(option)}
           >
             <CanvasBackground background={option} />

@@ -9,8 +9,8 @@ import { SPACING } from '../../../constants/theme';
 
 interface OptionStripProps {
   label: string;
-  /** The option that is in view when the strip appears, or -1 for none. */
-  selectedIndex: number;
+  /** The option that is in view when the strip appears. Omit it to keep `leading` in view. */
+  selectedIndex?: number;
   /** Buttons that precede the options. */
   leading?: ReactNode;
   /** Controls with the `radio` role. */
@@ -20,7 +20,7 @@ interface OptionStripProps {
 /** A row of options that scrolls to the edges of the screen. */
 export function OptionStrip({
   label,
-  selectedIndex,
+  selectedIndex = 0,
   leading,
   children,
 }: OptionStripProps): ReactElement {
