@@ -220,7 +220,11 @@ defineScene('library-database-error', async ({ page, app }) => {
   await app.open();
   await page.evaluate(async () => {
     const connection = await window.preview.dependencies.sqlDriver.open();
-    await connection.execute('PRAGMA user_version = 999', []);
+    const { database } = await window.preview.getContext();
+    // Reserving the connection keeps the write out of a startup transaction, which the reload would roll back.
+    await database
+      .connection()
+      .execute(() => connection.execute('PRAGMA user_version = 999', []));
   });
   await page.reload();
   await page.getByText('Couldn’t open your library').waitFor();
