@@ -13,6 +13,7 @@ import {
   getServiceSettings,
   reconcileServiceKeys,
   removeServiceKey,
+  setKeyStatus,
   saveServiceSettings,
   SERVICE_SETTINGS,
 } from '../../src/services/remote/serviceSettings';
@@ -157,6 +158,14 @@ describe('clients', () => {
       kind: 'keyRejected',
     });
     expect(await getKeyStatus('photo')).toBe('rejected');
+  });
+
+  test('a successful request clears an earlier rejection', async () => {
+    await setKeyStatus(context, 'photo', 'rejected');
+
+    await (await getPhotoClient(context)).random();
+
+    expect(await getKeyStatus('photo')).toBe('working');
   });
 });
 

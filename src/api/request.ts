@@ -13,6 +13,8 @@ export interface ServiceConnection {
   networkMonitor: NetworkMonitor;
   /** Called after a 401, before the request rejects. */
   onKeyRejected?: () => Promise<void>;
+  /** Called after a usable reply, before the request resolves. */
+  onKeyAccepted?: () => Promise<void>;
 }
 
 interface ServiceRequest {
@@ -66,6 +68,7 @@ export async function requestBytes(
   if (response.bytes.length === 0) {
     throw new ServiceError('emptyReply');
   }
+  await connection.onKeyAccepted?.().catch(() => undefined);
   return response.bytes;
 }
 

@@ -46,6 +46,7 @@ async function getClient<Client>(
       key,
       networkMonitor: context.networkMonitor,
       onKeyRejected: () => setKeyStatus(context, service, 'rejected'),
+      onKeyAccepted: () => setKeyStatus(context, service, 'working'),
     },
     model,
   );
