@@ -70,6 +70,18 @@ defineScene('today-pinned', async ({ page, app }) => {
   await page.getByText('Your widget keeps this quote').waitFor();
 });
 
+defineScene('today-loading', async ({ page, app }) => {
+  await app.open({ library: 'sample' });
+  await app.waitUntilIdle();
+  await page.evaluate(async () => {
+    const { database } = await window.preview.getContext();
+    // An open transaction makes every other query wait.
+    database.transaction().execute(() => new Promise(() => {}));
+  });
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+});
+
 defineScene('today-error', async ({ page, app }) => {
   await app.open({ library: 'sample' });
   await page.evaluate(async () => {
