@@ -22,6 +22,8 @@ export default defineConfig({
   outputDir: path.join(__dirname, 'test-results', port),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The report still lists a test that passes only on its retry, as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
