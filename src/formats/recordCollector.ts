@@ -8,7 +8,7 @@ import type {
 } from '../types/import';
 import type { QuoteInput, Source } from '../types/quote';
 import { hashText } from '../utils/hash';
-import { countCodePoints, trimToNull, truncateText } from '../utils/text';
+import { exceedsLength, trimToNull, truncateText } from '../utils/text';
 
 export const SKIP_REASONS = {
   noText: 'It has no quote text.',
@@ -142,10 +142,6 @@ function findSkipReason({ text, notes }: QuoteInput): string | null {
     return SKIP_REASONS.notesTooLong;
   }
   return null;
-}
-
-function exceedsLength(value: string, maxLength: number): boolean {
-  return value.length > maxLength && countCodePoints(value) > maxLength;
 }
 
 /** Fingerprints are stored, so the hashed fields and their order must not change. */

@@ -2,7 +2,7 @@ import { MAX_LENGTH } from '../constants/limits';
 import type { QuoteInput, Source } from '../types/quote';
 import { UserFacingError } from '../utils/errors';
 import { formatNumber } from '../utils/format';
-import { collapseWhitespace, countCodePoints } from '../utils/text';
+import { collapseWhitespace, exceedsLength } from '../utils/text';
 
 export type LimitedField = keyof typeof MAX_LENGTH;
 export type FieldErrors = Partial<Record<LimitedField, string>>;
@@ -72,7 +72,7 @@ export function findLengthError(
   value: string,
 ): string | null {
   const maxLength = MAX_LENGTH[field];
-  return value.length > maxLength && countCodePoints(value) > maxLength
+  return exceedsLength(value, maxLength)
     ? `${FIELD_LABELS[field]} can be up to ${formatNumber(
         maxLength,
       )} characters.`

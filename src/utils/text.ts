@@ -9,9 +9,14 @@ export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
 }
 
+/** `maxLength` is in code points. */
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return text.length > maxLength && countCodePoints(text) > maxLength;
+}
+
 /** Returns at most `maxLength` code points, the last of them an ellipsis when `text` is longer. */
 export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength || countCodePoints(text) <= maxLength) {
+  if (!exceedsLength(text, maxLength)) {
     return text;
   }
   const prefix = Array.from(text)
