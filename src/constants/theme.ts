@@ -121,3 +121,8 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Caps the phone's text size setting for headers, tabs and other text with no room to wrap. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+export const RIGHT_TO_LEFT_TEXT = {
+  textAlign: 'right',
+  writingDirection: 'rtl',
+} as const satisfies TextStyle;

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { NO_SCROLL_ANCHORING } from '../../constants/lists';
 import { SPACING } from '../../constants/theme';
 import { useFacetList } from '../../hooks/usePagedLists';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -20,8 +21,6 @@ interface FacetListViewProps {
   onOpenMenu: (facet: Facet) => void;
   onClearSearch: () => void;
 }
-
-const SCROLL_ANCHORING = { disabled: true };
 
 export function FacetListView({
   query,
@@ -63,7 +62,7 @@ export function FacetListView({
         )}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

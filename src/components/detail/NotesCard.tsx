@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { RIGHT_TO_LEFT_TEXT, SPACING } from '../../constants/theme';
 import { isRightToLeft } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -20,5 +20,5 @@ export function NotesCard({ notes }: { notes: string }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
+  rightToLeft: RIGHT_TO_LEFT_TEXT,
 });

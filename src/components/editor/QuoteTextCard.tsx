@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FONTS, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import {
+  FONTS,
+  RIGHT_TO_LEFT_TEXT,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../constants/theme';
 import { usePaste } from '../../hooks/editor/usePaste';
 import type { QuoteForm } from '../../hooks/editor/useQuoteForm';
 import type { PasteSplit } from '../../services/editor/paste';
@@ -95,7 +100,7 @@ const styles = StyleSheet.create({
     fontSize: 21,
     lineHeight: 30,
   },
-  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
+  rightToLeft: RIGHT_TO_LEFT_TEXT,
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/theme';
+import { RADIUS, RIGHT_TO_LEFT_TEXT } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { isExplanationOutdated } from '../../services/remote/explanations';
@@ -60,5 +60,5 @@ function formatGenerationTime(
 const styles = StyleSheet.create({
   content: { gap: 12 },
   notice: { padding: 12, borderRadius: RADIUS.control },
-  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
+  rightToLeft: RIGHT_TO_LEFT_TEXT,
 });

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NO_SCROLL_ANCHORING } from '../../constants/lists';
 import { SPACING } from '../../constants/theme';
 import type { FilterSection } from '../../hooks/useFilterSection';
 import { includesFacet } from '../../services/libraryFilter';
@@ -84,7 +85,7 @@ export function FilterList({
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

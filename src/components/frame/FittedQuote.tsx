@@ -1,7 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 import { UNKNOWN_AUTHOR_LABEL } from '../../constants/labels';
-import { COMPACT_FONT_SCALE, FONTS } from '../../constants/theme';
+import {
+  COMPACT_FONT_SCALE,
+  FONTS,
+  RIGHT_TO_LEFT_TEXT,
+} from '../../constants/theme';
 import { getSlideTypography } from '../../services/frame/typography';
 import {
   advanceFontSizeSearch,
@@ -105,6 +109,6 @@ const styles = StyleSheet.create({
   measuringArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   centered: { textAlign: 'center' },
   alignedLeft: { textAlign: 'left' },
-  alignedRight: { textAlign: 'right', writingDirection: 'rtl' },
+  alignedRight: RIGHT_TO_LEFT_TEXT,
   sourceTitle: { fontFamily: FONTS.serifItalic },
 });

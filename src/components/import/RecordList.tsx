@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NO_SCROLL_ANCHORING } from '../../constants/lists';
 import { SPACING } from '../../constants/theme';
 import type { ImportRecord } from '../../types/import';
 import { formatCount } from '../../utils/format';
@@ -17,9 +18,6 @@ interface RecordListProps {
   children: ReactNode;
 }
 
-/** The records change when an option above them does, and the option must stay where it is. */
-const CONTENT_POSITION_OPTIONS = { disabled: true };
-
 export function RecordList({
   records,
   emptyMessage,
@@ -31,7 +29,7 @@ export function RecordList({
       tabIndex={0}
       keyExtractor={record => String(record.recordNumber)}
       renderItem={renderRecord}
-      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -6,6 +6,7 @@ import {
 } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NO_SCROLL_ANCHORING } from '../../constants/lists';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useFrameSource } from '../../hooks/useFrameSource';
 import { useQuoteList } from '../../hooks/usePagedLists';
@@ -35,8 +36,6 @@ interface QuoteListViewProps {
   bottomInset?: number;
 }
 
-/** Anchoring would keep a quote that was just added above the viewport. */
-const SCROLL_ANCHORING = { disabled: true };
 /** In viewport heights. */
 const LOAD_MORE_DISTANCE = 3;
 /** Keeps the last row clear of the selection bar and of the + button. */
@@ -111,7 +110,7 @@ export function QuoteListView({
           ListHeaderComponent={renderHeader?.(totalCount, loadedQuery)}
           onEndReached={loadMore}
           onEndReachedThreshold={LOAD_MORE_DISTANCE}
-          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { RIGHT_TO_LEFT_TEXT } from '../../constants/theme';
 import { isRightToLeft } from '../../utils/text';
 import { AppText, type AppTextProps } from '../common/AppText';
 
@@ -50,5 +51,5 @@ export function QuoteText({
 }
 
 const styles = StyleSheet.create({
-  rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },
+  rightToLeft: RIGHT_TO_LEFT_TEXT,
 });

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NO_SCROLL_ANCHORING } from '../../constants/lists';
 import { NO_CATEGORY_LABEL } from '../../constants/labels';
 import { SPACING } from '../../constants/theme';
 import { useFacetList } from '../../hooks/usePagedLists';
@@ -93,7 +94,7 @@ function CategoryChoices({ onChoose }: CategoryChoicesProps): ReactElement {
             </>
           }
           onEndReached={list.loadMore}
-          maintainVisibleContentPosition={{ disabled: true }}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.margins}
         />
