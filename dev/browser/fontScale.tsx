@@ -1,3 +1,4 @@
+import { createEmitter } from '../../src/utils/emitter';
 import {
   createContext,
   type ReactNode,
@@ -14,7 +15,6 @@ import {
   type TextProps,
   type TextStyle,
 } from 'react-native';
-import { createListeners } from '../fakes/listeners';
 
 const DEFAULT_FONT_SIZE = 14;
 
@@ -30,7 +30,7 @@ interface ForwardRefComponent {
 
 /** A nested Text inherits its parent's scaling props. Null outside any Text. */
 const ParentScalingContext = createContext<ScalingProps | null>(null);
-const listeners = createListeners();
+const listeners = createEmitter();
 let fontScale = 1;
 
 function getMultiplier({

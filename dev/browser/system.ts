@@ -1,7 +1,7 @@
 import { addDays, format } from 'date-fns';
+import { createEmitter } from '../../src/utils/emitter';
 import type { SecureStore, WidgetStore } from '../../src/platform/storage';
 import type { Clock, Unsubscribe } from '../../src/platform/system';
-import { createListeners } from '../fakes/listeners';
 import {
   createFakeOrientationController,
   type FakeOrientationController,
@@ -49,7 +49,7 @@ export interface BrowserWidgetStore extends WidgetStore {
 }
 
 export function createBrowserWidgetStore(): BrowserWidgetStore {
-  const listeners = createListeners();
+  const listeners = createEmitter();
   return {
     subscribe: listeners.subscribe,
     readSnapshot: () => localStorage.getItem('widgetSnapshot'),

@@ -1,9 +1,9 @@
+import { createEmitter } from '../../src/utils/emitter';
 import type { FileStore, StorePath } from '../../src/platform/storage';
 import type {
   IncomingShare,
   IncomingShareQueue,
 } from '../../src/platform/transfer';
-import { createListeners } from './listeners';
 
 export type FileContent = string | Uint8Array;
 
@@ -25,7 +25,7 @@ export function createFakeIncomingShareQueue(
   fileStore: FileStore,
   storage: { value: IncomingShare[] } = { value: [] },
 ): FakeIncomingShareQueue {
-  const listeners = createListeners();
+  const listeners = createEmitter();
 
   function addShare(share: IncomingShare): void {
     storage.value = [...storage.value, share];

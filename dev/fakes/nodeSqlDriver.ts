@@ -14,10 +14,11 @@ export interface NodeSqlDriver extends SqlDriver {
 }
 
 /** better-sqlite3 binds every number as REAL; op-sqlite binds those that fit 32 bits as INTEGER. */
-function toBinding(value: SqlValue): SqlValue | bigint {
+export function toBinding(value: SqlValue): SqlValue | bigint {
   return typeof value === 'number' &&
     Number.isInteger(value) &&
-    Math.abs(value) < 2 ** 31
+    value >= -(2 ** 31) &&
+    value < 2 ** 31
     ? BigInt(value)
     : value;
 }

@@ -1,9 +1,9 @@
+import { createEmitter } from '../../src/utils/emitter';
 import type {
   Orientation,
   OrientationController,
   OrientationMode,
 } from '../../src/platform/system';
-import { createListeners } from './listeners';
 
 export interface FakeOrientationController extends OrientationController {
   isTablet: boolean;
@@ -14,8 +14,8 @@ export interface FakeOrientationController extends OrientationController {
 }
 
 export function createFakeOrientationController(): FakeOrientationController {
-  const interfaceListeners = createListeners<Orientation>();
-  const deviceListeners = createListeners<Orientation>();
+  const interfaceListeners = createEmitter<Orientation>();
+  const deviceListeners = createEmitter<Orientation>();
   let mode: OrientationMode = 'system';
   let deviceOrientation: Orientation = 'portrait';
   let interfaceOrientation: Orientation = 'portrait';

@@ -1,3 +1,4 @@
+import { createEmitter } from '../../src/utils/emitter';
 import type {
   AppLifecycle,
   HapticEffect,
@@ -8,7 +9,6 @@ import type {
   SystemAppearance,
 } from '../../src/platform/system';
 import type { ThemePreference } from '../../src/types/theme';
-import { createListeners } from './listeners';
 
 export interface FakeNetworkMonitor extends NetworkMonitor {
   setOffline(isOffline: boolean): void;
@@ -30,7 +30,7 @@ export interface FakeAppLifecycle extends AppLifecycle {
 }
 
 export function createFakeAppLifecycle(): FakeAppLifecycle {
-  const listeners = createListeners<boolean>();
+  const listeners = createEmitter<boolean>();
   let isForeground = true;
   return {
     isForeground: () => isForeground,
@@ -50,7 +50,7 @@ export interface FakeLinkService extends LinkService {
 }
 
 export function createFakeLinkService(): FakeLinkService {
-  const listeners = createListeners<string>();
+  const listeners = createEmitter<string>();
   const service: FakeLinkService = {
     initialUrl: null,
     openedUrls: [],

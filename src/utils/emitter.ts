@@ -4,7 +4,7 @@ export interface Emitter<Event> {
   subscribe(listener: (event: Event) => void): () => void;
 }
 
-export function createEmitter<Event>(): Emitter<Event> {
+export function createEmitter<Event = void>(): Emitter<Event> {
   const listeners = new Set<(event: Event) => void>();
   return {
     emit(event) {
